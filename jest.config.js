@@ -1,0 +1,58 @@
+const ESM_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  'standard-navigation',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'lucide-react-native',
+];
+
+const baseProject = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
+};
+
+function createScreenProject(platform) {
+  return {
+    ...baseProject,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    testEnvironment: '<rootDir>/tests/support/screenEnvironment.js',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/react-native-skia/jestSetup',
+      '<rootDir>/tests/support/mockNativeModules.js',
+    ],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      ...baseProject.moduleNameMapper,
+      // expo-router/testing-library loads this mock, under which the chart does not render.
+      '^react-native-reanimated/mock$': 'react-native-reanimated/src/index',
+    },
+  };
+}
+
+module.exports = {
+  // The first render of a run transforms every route, which takes over a minute on 2 cores.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...baseProject,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};
