@@ -1,0 +1,28 @@
+import { getAncestors, type Menu, type MenuEntry, type MenuItem } from '@/utils/menu/menu';
+import { normalizeSearchText } from '@/utils/search/normalizeSearchText';
+
+/** Keeps the entries whose name contains each word of `query`, in any order. */
+export function filterMenuEntries<Entry extends MenuEntry>(
+  entries: Entry[],
+  query: string,
+): Entry[] {
+  const normalizedQuery = normalizeSearchText(query);
+  if (normalizedQuery === '') return entries;
+
+  let matches = entries;
+  for (const word of normalizedQuery.split(/\s+/)) {
+    matches = matches.filter((entry) => entry.searchText.includes(word));
+  }
+  return matches;
+}
+
+export function searchMenuItems(menu: Menu, query: string): MenuItem[] {
+  return filterMenuEntries(menu.items, query);
+}
+
+/** For example "Turbine control › Power". Empty for an entry of the top level. */
+export function getMenuPath(entry: MenuEntry): string {
+  return getAncestors(entry)
+    .map((group) => group.name)
+    .join(' › ');
+}
