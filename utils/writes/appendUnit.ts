@@ -1,0 +1,3 @@
+export function appendUnit(valueText: string, unit: string): string {
+  return unit === '' ? valueText : `${valueText} ${unit}`;
+}

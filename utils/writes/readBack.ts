@@ -1,0 +1,57 @@
+import type { Connection } from '@/utils/session/connection';
+import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
+
+/** A controller can apply a write after it has answered, so a mismatch is read again. */
+const SECOND_READ_DELAY_MS = 1000;
+const FLOAT32_EPSILON = 2 ** -23;
+
+export type ReadBack =
+  { status: 'matched' | 'mismatched'; value: VariableValue } | { status: 'failed' };
+
+function matchesRequest(
+  value: VariableValue,
+  requestedValue: VariableValue,
+  { type }: VariableDefinition,
+): boolean {
+  if (type !== 'float' || typeof value !== 'number' || typeof requestedValue !== 'number') {
+    return value === requestedValue;
+  }
+  return Math.abs(value - requestedValue) <= Math.abs(requestedValue) * FLOAT32_EPSILON;
+}
+
+/** Resolves early when `signal` aborts, so that no timer outlives the session. */
+function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finishWait, delayMs);
+    function finishWait(): void {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', finishWait);
+      resolve();
+    }
+    if (signal.aborted) finishWait();
+    else signal.addEventListener('abort', finishWait);
+  });
+}
+
+/** Checks that the controller reports `requestedValue` after it has accepted a write. */
+export async function readBackValue(
+  connection: Connection,
+  definition: VariableDefinition,
+  requestedValue: VariableValue,
+): Promise<ReadBack> {
+  const firstRead = await connection.readVariable(definition.id);
+  const firstValue = firstRead.isOk ? firstRead.value.value : null;
+  if (firstValue === null) return { status: 'failed' };
+  if (matchesRequest(firstValue, requestedValue, definition)) {
+    return { status: 'matched', value: firstValue };
+  }
+
+  await waitForDelay(SECOND_READ_DELAY_MS, connection.signal);
+  const secondRead = await connection.readVariable(definition.id);
+  if (!secondRead.isOk) return { status: 'failed' };
+  const { value, isStale } = secondRead.value;
+  if (value === null) return { status: 'failed' };
+  if (matchesRequest(value, requestedValue, definition)) return { status: 'matched', value };
+  // A stale sample can predate the write, so it is no evidence of a mismatch.
+  return isStale ? { status: 'failed' } : { status: 'mismatched', value };
+}
