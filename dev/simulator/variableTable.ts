@@ -1,0 +1,62 @@
+import type { Faults } from '@/dev/simulator/faults';
+import type { SimulatorMenu } from '@/dev/simulator/menu/buildMenu';
+import type { Runtime } from '@/dev/simulator/runtime';
+import type { VariableSample, VariableValue } from '@/utils/variables/variable';
+
+export type VariableTable = {
+  /** The current value, regardless of faults. Null if a replay has no value for `id`. */
+  getValue: (id: string) => VariableValue | null;
+  /** Sets a parameter, or pins a measurement. The model does not react to a pinned measurement. */
+  setValue: (id: string, value: VariableValue) => void;
+  setFrozenIds: (ids: string[]) => void;
+  /** Omits unknown ids. Timestamps exclude `faults.clockOffsetMs`. */
+  readSamples: (ids: string[], faults: Faults) => VariableSample[];
+};
+
+export function createVariableTable(
+  menu: SimulatorMenu,
+  parameters: Map<string, VariableValue>,
+  runtime: Runtime,
+): VariableTable {
+  const pinnedValues = new Map<string, VariableValue>();
+  let frozenSamples = new Map<string, VariableSample>();
+
+  function assertKnownId(id: string): void {
+    if (!menu.itemsById.has(id)) throw new Error(`The simulator has no variable with id ${id}`);
+  }
+
+  function createSample(id: string): VariableSample {
+    const { measurements } = runtime.getSnapshot();
+    const value = parameters.get(id) ?? pinnedValues.get(id) ?? measurements[id] ?? null;
+    return { id, value, timestampMs: Date.now(), quality: value === null ? 'bad' : 'good' };
+  }
+
+  function readSample(id: string, faults: Faults): VariableSample {
+    const sample = frozenSamples.get(id) ?? createSample(id);
+    if (sample.value === null || faults.badQualityVariableIds.includes(id)) {
+      return { ...sample, value: null, quality: 'bad' };
+    }
+    return faults.staleQualityVariableIds.includes(id) ? { ...sample, quality: 'stale' } : sample;
+  }
+
+  return {
+    getValue(id) {
+      assertKnownId(id);
+      return createSample(id).value;
+    },
+    setValue(id, value) {
+      assertKnownId(id);
+      // The pending steps must run with the old value, or the change would take effect in the past.
+      runtime.getSnapshot();
+      (parameters.has(id) ? parameters : pinnedValues).set(id, value);
+    },
+    setFrozenIds(ids) {
+      frozenSamples = new Map(ids.map((id) => [id, frozenSamples.get(id) ?? createSample(id)]));
+    },
+    readSamples(ids, faults) {
+      return ids
+        .filter((id) => menu.itemsById.has(id) && !faults.omittedVariableIds.includes(id))
+        .map((id) => readSample(id, faults));
+    },
+  };
+}
