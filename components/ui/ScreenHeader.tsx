@@ -1,0 +1,33 @@
+import { useRouter } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/utils/theme/tokens';
+
+type ScreenHeaderProps = { title: string; trailing?: ReactNode };
+
+export function ScreenHeader({ title, trailing }: ScreenHeaderProps): ReactElement {
+  const router = useRouter();
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronLeft} label="Go back" onPress={router.back} />
+      <Text role="heading" size="title" weight="semibold" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  title: { flex: 1 },
+});
