@@ -1,0 +1,1 @@
+export const STATIC_PREVIEW_PORT = 8090;

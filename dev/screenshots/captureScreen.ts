@@ -1,0 +1,15 @@
+import path from 'node:path';
+
+import { test, type Page } from '@playwright/test';
+
+const RENDER_DELAY_MS = 400;
+
+/** Writes screenshots/<project>/<name>-dark.png and <name>-light.png. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const outputDirectory = path.join(__dirname, '../../screenshots', test.info().project.name);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    await page.screenshot({ path: path.join(outputDirectory, `${name}-${colorScheme}.png`) });
+  }
+}
