@@ -1,4 +1,5 @@
 import type { ControllerErrorCode } from '@/utils/controller/controllerClient';
+import { MAX_RESPONSE_SIZE_MB } from '@/utils/controller/httpTransport';
 import type { Route } from '@/utils/profiles/profile';
 
 export type ConnectionErrorText = { title: string; advice: string };
@@ -14,10 +15,10 @@ const ADDRESS_ADVICE: Record<Route, string> = {
 };
 
 /** The system setting that most often keeps a request from a local address on `platform`. */
-export function getPlatformAdvice(platform: string): string {
+function getPlatformAdvice(platform: string): string {
   return platform === 'ios'
     ? 'Allow Local Network for Uptower in the Settings app.'
-    : 'Turn off mobile data, so that the phone uses a Wi-Fi without internet.';
+    : 'Turn off mobile data: Android prefers it to Wi-Fi without internet.';
 }
 
 export function getConnectionErrorText(
@@ -53,7 +54,7 @@ export function getConnectionErrorText(
     case 'responseTooLarge':
       return {
         title: 'Answer too large',
-        advice: `The answer was above the limit of 16 MB. ${ADDRESS_ADVICE[route]}`,
+        advice: `The answer was above the limit of ${MAX_RESPONSE_SIZE_MB} MB. ${ADDRESS_ADVICE[route]}`,
       };
     case 'cancelled':
       return { title: 'Connection cancelled', advice: 'Try again when you are ready.' };

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { PasswordField } from '@/components/ui/PasswordField';
+import { Text } from '@/components/ui/Text';
+import { useSettings } from '@/hooks/useSettings';
+import type { Target } from '@/utils/profiles/profile';
+import { passwordSchema } from '@/utils/profiles/profileFields';
+
+const formSchema = z.object({ password: passwordSchema });
+
+type PasswordPromptProps = {
+  target: Pick<Target, 'label' | 'login'>;
+  /** Never receives an empty password. */
+  onSubmit: (password: string) => void;
+  onCancel: () => void;
+};
+
+export function PasswordPrompt({ target, onSubmit, onCancel }: PasswordPromptProps): ReactElement {
+  const { shouldSavePasswords } = useSettings();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { password: '' },
+  });
+  const submitForm = handleSubmit(({ password }) => onSubmit(password));
+
+  return (
+    <Dialog
+      title={`Password for ${target.label}`}
+      message={`Enter the password for the login “${target.login}”.`}
+      confirmLabel="Connect"
+      onConfirm={submitForm}
+      onCancel={onCancel}
+    >
+      <Controller
+        control={control}
+        name="password"
+        render={({ field, fieldState }) => (
+          <PasswordField
+            ref={field.ref}
+            autoFocus
+            returnKeyType="go"
+            value={field.value}
+            errorMessage={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => void submitForm()}
+          />
+        )}
+      />
+      <Text size="caption" color="textMuted">
+        {shouldSavePasswords
+          ? 'It is saved on this phone once the controller accepts it.'
+          : 'It is not saved. Uptower forgets it when you disconnect.'}
+      </Text>
+    </Dialog>
+  );
+}
