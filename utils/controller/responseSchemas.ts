@@ -78,10 +78,11 @@ const definitionSchema = z
     options: options ?? null,
   }));
 
+// A menu can have 50,000 entries, and Hermes has no JIT compiler to offset zod's overhead.
 export const menuResponseSchema: z.ZodType<MenuResponse> = z
   .object({
-    nodes: createLenientArraySchema(menuNodeSchema),
-    variables: createLenientArraySchema(definitionSchema),
+    nodes: createLenientArraySchema(z.compile(menuNodeSchema)),
+    variables: createLenientArraySchema(z.compile(definitionSchema)),
   })
   .transform(({ nodes, variables }) => ({ nodes, definitions: variables }));
 
