@@ -1,0 +1,46 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactElement } from 'react';
+
+import { AppIdentity } from '@/components/settings/AppIdentity';
+import { IconTile } from '@/components/settings/IconTile';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+
+export default function AboutScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="About" />
+      <ScreenScrollView>
+        <AppIdentity />
+
+        <SectionHeader title="How it works" />
+        <Card>
+          <ListRow
+            leading={<IconTile icon={CloudOff} />}
+            title="No internet needed"
+            subtitle="The phone talks straight to the controller."
+          />
+          <Divider />
+          <ListRow
+            leading={<IconTile icon={UserCheck} />}
+            title="The controller decides"
+            subtitle="Its menus, its limits and your access rights come from it, not from the app."
+          />
+        </Card>
+
+        <SectionHeader title="Credits" />
+        <Card>
+          <ListRow title="IBM Plex Sans" subtitle="Typeface · SIL Open Font License 1.1" />
+          <Divider />
+          <ListRow title="Lucide" subtitle="Icons · ISC License" />
+        </Card>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { useServices } from '@/hooks/useServices';
+import { useSettings } from '@/hooks/useSettings';
+import { useSettingsChange } from '@/hooks/useSettingsChange';
+import { useTheme } from '@/hooks/useTheme';
+import { useToast } from '@/hooks/useToast';
+import { disablePasswordSaving, enablePasswordSaving } from '@/utils/settings/passwordSaving';
+
+export function ClearPasswordsRow(): ReactElement {
+  const services = useServices();
+  const { colors } = useTheme();
+  const { showToast } = useToast();
+  const awaitChange = useSettingsChange();
+  const isChecked = !useSettings().shouldSavePasswords;
+  const [step, setStep] = useState<'idle' | 'confirming' | 'deleting'>('idle');
+
+  function toggleSetting(): void {
+    if (isChecked) void awaitChange(enablePasswordSaving(services.settingsStore));
+    else setStep('confirming');
+  }
+
+  async function deletePasswords(): Promise<void> {
+    setStep('deleting');
+    try {
+      await disablePasswordSaving(services);
+      showToast({ tone: 'success', title: 'Saved passwords deleted' });
+    } catch {
+      showToast({
+        tone: 'danger',
+        title: 'Some passwords may still be on this phone',
+        message: 'Restart Uptower, then check that Clear saved passwords is on.',
+      });
+    }
+    setStep('idle');
+  }
+
+  return (
+    <>
+      <ListRow
+        role="switch"
+        aria-checked={isChecked}
+        title="Clear saved passwords"
+        subtitle={
+          isChecked
+            ? 'On. Uptower asks each time you connect.'
+            : 'Off. Passwords are saved on this phone.'
+        }
+        onPress={toggleSetting}
+        trailing={
+          // The whole row is the control, because a switch alone is too small for a gloved thumb.
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              value={isChecked}
+              trackColor={{ false: colors.textMuted, true: colors.accent }}
+              thumbColor={colors.surfaceMuted}
+              ios_backgroundColor={colors.textMuted}
+            />
+          </View>
+        }
+      />
+      {step !== 'idle' && (
+        <Dialog
+          title="Delete all saved passwords?"
+          message="Your profiles stay. While this is on, Uptower asks for the password when you connect and forgets it when you disconnect."
+          confirmLabel="Delete passwords"
+          isDestructive
+          isBusy={step === 'deleting'}
+          onConfirm={deletePasswords}
+          onCancel={() => step === 'confirming' && setStep('idle')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});
