@@ -1,3 +1,4 @@
+import type { Menu } from '@/utils/menu/menu';
 import type { VariableDefinition } from '@/utils/variables/variable';
 import type { VariableReading } from '@/utils/variables/variableReading';
 
@@ -49,6 +50,17 @@ export function recordReading(
   const points = series.points.slice(Math.max(0, endIndex - MAX_POINT_COUNT + 1), endIndex);
   points.push({ timeMs, value: Number(reading.value), isAfterGap });
   return { ...series, points, hasOpenGap: false };
+}
+
+/** The panel's enum has no labels of its own, and it can be trended before the menu arrives. */
+export function addMenuOptions(
+  allSeries: readonly TrendSeries[],
+  menu: Menu | null,
+): TrendSeries[] {
+  return allSeries.map((series) => {
+    const options = menu?.definitionsById.get(series.definition.id)?.options;
+    return options ? { ...series, definition: { ...series.definition, options } } : series;
+  });
 }
 
 /** Binary search for the first point at or after `timeMs`; `points.length` if there is none. */

@@ -1,0 +1,98 @@
+import { HALF_TURN_DEGREES, isAngle, isDiscrete, type UnitGroup } from '@/utils/trends/unitGroups';
+import { formatValue, getFractionDigits } from '@/utils/variables/formatValue';
+import type { VariableDefinition } from '@/utils/variables/variable';
+
+const MAX_INTERVAL_COUNT = 6;
+const STEP_FACTORS = [1, 2, 5, 10];
+const FALLBACK_STEP_FACTOR = 20;
+const COMPASS_STEP_DEGREES = 90;
+// A smaller step relative to the values would be lost to floating-point rounding.
+const MIN_RELATIVE_STEP = 1e-9;
+
+export type AxisTick = {
+  /** Position along the axis, from 0 to 1. */
+  fraction: number;
+  label: string;
+};
+
+export type ValueAxis = {
+  isDiscrete: boolean;
+  /** Evenly spaced, from the bottom up. A continuous axis has an odd number of them. */
+  ticks: AxisTick[];
+  /** Maps a value to its position: 0 at the bottom and 1 at the top. */
+  getFraction(value: number): number;
+};
+
+/** Creates the axis that contains `values`, which are the drawn values of all series of `group`. */
+export function createValueAxis(group: UnitGroup, values: number[]): ValueAxis {
+  if (isDiscrete(group.definition)) return createDiscreteAxis(group.definition, values);
+  if (values.length === 0) return { isDiscrete: false, ticks: [], getFraction: () => 0 };
+  return createContinuousAxis(group, Math.min(...values), Math.max(...values));
+}
+
+/** Drops ticks until at most `maxCount` remain. A continuous axis always keeps both ends. */
+export function selectTicks(axis: ValueAxis, maxCount: number): AxisTick[] {
+  const { ticks } = axis;
+  if (ticks.length <= maxCount) return ticks;
+
+  const intervalCount = ticks.length - 1;
+  const continuousStride = maxCount >= 3 ? intervalCount / 2 : intervalCount;
+  const stride = axis.isDiscrete ? Math.ceil(ticks.length / maxCount) : continuousStride;
+  return ticks.filter((_, index) => index % stride === 0);
+}
+
+/** Enum values are codes, not magnitudes, so the values that occur are spaced evenly. */
+function createDiscreteAxis(definition: VariableDefinition, values: number[]): ValueAxis {
+  const isBoolean = definition.type === 'bool';
+  const levels = isBoolean ? [0, 1] : [...new Set(values)].sort((first, second) => first - second);
+  const getFraction = (value: number) => (levels.indexOf(value) + 0.25) / levels.length;
+  const ticks = levels.map((level) => ({
+    fraction: getFraction(level),
+    label: formatValue(level, definition),
+  }));
+  return { isDiscrete: true, ticks, getFraction };
+}
+
+function createContinuousAxis(group: UnitGroup, min: number, max: number): ValueAxis {
+  const step = chooseStep(group, min, max);
+  let firstMultiple = Math.floor(min / step);
+  let intervalCount = countIntervals(min, max, step);
+  // A constant series is centred, except at 0, where that would suggest negative values.
+  if (intervalCount === 0 && min !== 0) firstMultiple -= 1;
+  intervalCount = Math.max(2, intervalCount + (intervalCount % 2));
+
+  const tickDefinition: VariableDefinition = { ...group.definition, type: 'float', step };
+  const ticks = Array.from({ length: intervalCount + 1 }, (_, index) => ({
+    fraction: index / intervalCount,
+    label: formatValue((firstMultiple + index) * step, tickDefinition),
+  }));
+  return {
+    isDiscrete: false,
+    ticks,
+    getFraction: (value) => (value / step - firstMultiple) / intervalCount,
+  };
+}
+
+function chooseStep(group: UnitGroup, min: number, max: number): number {
+  const span = max - min;
+  if (isAngle(group.definition) && span > HALF_TURN_DEGREES && span <= 2 * HALF_TURN_DEGREES) {
+    return COMPASS_STEP_DEGREES;
+  }
+
+  // A step below the displayed resolution would magnify noise that the readout cannot show.
+  const digitCounts = group.series.map(({ definition }) => getFractionDigits(definition));
+  const minStep = Math.max(
+    max / MAX_INTERVAL_COUNT - min / MAX_INTERVAL_COUNT,
+    1 / 10 ** Math.max(...digitCounts),
+    Math.abs(max) * MIN_RELATIVE_STEP,
+  );
+  const magnitude = Number(`1e${Math.floor(Math.log10(minStep))}`);
+  const factor = STEP_FACTORS.find(
+    (candidate) => countIntervals(min, max, candidate * magnitude) <= MAX_INTERVAL_COUNT,
+  );
+  return (factor ?? FALLBACK_STEP_FACTOR) * magnitude;
+}
+
+function countIntervals(min: number, max: number, step: number): number {
+  return Math.ceil(max / step) - Math.floor(min / step);
+}
