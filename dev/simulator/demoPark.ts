@@ -7,8 +7,10 @@ export type DemoTurbine = {
   serialNumber: string;
 };
 
+export const FIRST_DEMO_PORT = 8101;
+
 export const DEMO_TURBINES: DemoTurbine[] = [
-  { label: 'WTG 01', port: 8101, scenario: 'producing', serialNumber: '91204' },
-  { label: 'WTG 02', port: 8102, scenario: 'idle', serialNumber: '91205' },
-  { label: 'WTG 03', port: 8103, scenario: 'stopped', serialNumber: '91206' },
+  { label: 'WTG 01', port: FIRST_DEMO_PORT, scenario: 'producing', serialNumber: '91204' },
+  { label: 'WTG 02', port: FIRST_DEMO_PORT + 1, scenario: 'idle', serialNumber: '91205' },
+  { label: 'WTG 03', port: FIRST_DEMO_PORT + 2, scenario: 'stopped', serialNumber: '91206' },
 ];

@@ -13,6 +13,14 @@ export type VariableTable = {
   readSamples: (ids: string[], faults: Faults) => VariableSample[];
 };
 
+function applyQualityFaults(sample: VariableSample, faults: Faults): VariableSample {
+  if (sample.value === null || faults.badQualityVariableIds.includes(sample.id)) {
+    return { ...sample, value: null, quality: 'bad' };
+  }
+  if (faults.staleQualityVariableIds.includes(sample.id)) return { ...sample, quality: 'stale' };
+  return sample;
+}
+
 export function createVariableTable(
   menu: SimulatorMenu,
   parameters: Map<string, VariableValue>,
@@ -25,18 +33,9 @@ export function createVariableTable(
     if (!menu.itemsById.has(id)) throw new Error(`The simulator has no variable with id ${id}`);
   }
 
-  function createSample(id: string): VariableSample {
-    const { measurements } = runtime.getSnapshot();
+  function createSample(id: string, { measurements } = runtime.getSnapshot()): VariableSample {
     const value = parameters.get(id) ?? pinnedValues.get(id) ?? measurements[id] ?? null;
     return { id, value, timestampMs: Date.now(), quality: value === null ? 'bad' : 'good' };
-  }
-
-  function readSample(id: string, faults: Faults): VariableSample {
-    const sample = frozenSamples.get(id) ?? createSample(id);
-    if (sample.value === null || faults.badQualityVariableIds.includes(id)) {
-      return { ...sample, value: null, quality: 'bad' };
-    }
-    return faults.staleQualityVariableIds.includes(id) ? { ...sample, quality: 'stale' } : sample;
   }
 
   return {
@@ -54,9 +53,12 @@ export function createVariableTable(
       frozenSamples = new Map(ids.map((id) => [id, frozenSamples.get(id) ?? createSample(id)]));
     },
     readSamples(ids, faults) {
+      // One snapshot for all ids, so that a response never mixes two steps.
+      const snapshot = runtime.getSnapshot();
       return ids
         .filter((id) => menu.itemsById.has(id) && !faults.omittedVariableIds.includes(id))
-        .map((id) => readSample(id, faults));
+        .map((id) => frozenSamples.get(id) ?? createSample(id, snapshot))
+        .map((sample) => applyQualityFaults(sample, faults));
     },
   };
 }

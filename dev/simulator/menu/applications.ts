@@ -2,6 +2,7 @@ import {
   defineBoolMeasurement,
   defineBoolParameter,
   defineConstant,
+  defineCounter,
   defineEnumMeasurement,
   defineEnumParameter,
   defineGroup,
@@ -17,7 +18,7 @@ import { OPERATING_STATE, RATED_POWER_KW } from '@/dev/simulator/turbine';
 const TURBINE_CONTROL = defineGroup('Turbine control', [
   defineGroup('Operation', [
     defineEnumMeasurement('WTUR.TurSt', 'Operating state', OPERATING_STATE),
-    defineMeasurement('WALM.ActAlmCnt', 'Alarm count', '', 1),
+    defineCounter('WALM.ActAlmCnt', 'Alarm count', ''),
     defineBoolParameter('WTUR.ManStop', 'Manual stop', false),
     defineParameter('WTUR.CutInWdSpd', 'Cut-in wind speed', 'm/s', 3, {
       min: 3,
@@ -159,7 +160,7 @@ const OPERATING_SYSTEM = defineGroup('Operating system', [
     defineConstant('SYS.MemTotal', 'Memory installed', 'MB', 512),
   ]),
   defineGroup('Runtime', [
-    defineMeasurement('SYS.Uptime', 'Uptime', 's', 1),
+    defineCounter('SYS.Uptime', 'Uptime', 's'),
     defineMeasurement('SYS.CycleTime', 'Control cycle time', 'ms', 0.01),
   ]),
 ]);

@@ -37,6 +37,10 @@ export function defineMeasurement(id: string, name: string, unit: string, step: 
   return defineItem({ id, name, unit, step, type: 'float' }, null);
 }
 
+export function defineCounter(id: string, name: string, unit: string): ItemEntry {
+  return defineItem({ id, name, unit, step: 1, type: 'int' }, null);
+}
+
 export function defineBoolMeasurement(id: string, name: string): ItemEntry {
   return defineItem({ id, name, type: 'bool' }, null);
 }

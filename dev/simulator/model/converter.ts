@@ -17,7 +17,6 @@ const STANDSTILL_STATOR_CELSIUS = 40;
 export function createConverterModel(parameters: ParameterValues, random: Random): ConverterModel {
   let voltage = NOMINAL_VOLTAGE;
   let frequencyHz = NOMINAL_FREQUENCY_HZ;
-  let reactiveKvar = 0;
   let statorCelsius = STANDSTILL_STATOR_CELSIUS;
 
   function getReactiveDemandKvar(powerKw: number): number {
@@ -40,7 +39,7 @@ export function createConverterModel(parameters: ParameterValues, random: Random
       statorCelsius = applyLag(statorCelsius, settledStatorCelsius, 90);
       voltage = applyLag(voltage, NOMINAL_VOLTAGE, 20) + random.getNormal(0.3);
       frequencyHz = applyLag(frequencyHz, NOMINAL_FREQUENCY_HZ, 60) + random.getNormal(0.007);
-      reactiveKvar = isGenerating ? applyLag(reactiveKvar, getReactiveDemandKvar(powerKw), 2) : 0;
+      const reactiveKvar = isGenerating ? getReactiveDemandKvar(powerKw) + random.getNormal(1) : 0;
 
       const apparentKva = Math.hypot(powerKw, reactiveKvar);
       const currentAmperes = (apparentKva * 1000) / (3 * voltage);

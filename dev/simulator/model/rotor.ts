@@ -16,7 +16,8 @@ type RotorModel = {
 export const GEAR_RATIO = 118.7;
 
 const STANDSTILL_POWER_KW = -3;
-const GRID_CONNECTION_RPM = 8;
+const GRID_CONNECTION_RPM = 7.5;
+const MAX_RPM_PER_SECOND = 1;
 const FULL_CURTAILMENT_PITCH_DEGREES = 20;
 const ROTOR_LAG_SECONDS = 4;
 
@@ -77,7 +78,7 @@ export function createRotorModel(parameters: ParameterValues, random: Random): R
 
       const setpoints = getSetpoints(state, powerKw, availableKw);
       const pitchRate = getNumberParameter(parameters, 'WROT.PthRteLim');
-      rotorRpm = applyLag(rotorRpm, setpoints.rpm, ROTOR_LAG_SECONDS);
+      rotorRpm = applyRateLimit(rotorRpm, setpoints.rpm, MAX_RPM_PER_SECOND);
       pitchDegrees = applyRateLimit(pitchDegrees, setpoints.pitchDegrees, pitchRate);
 
       return {
