@@ -1,16 +1,14 @@
-import { useContext } from 'react';
 import { useStore } from 'zustand';
 
 import { SessionContext } from '@/contexts/SessionContext';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useServices } from '@/hooks/useServices';
 import type { Session } from '@/utils/session/session';
 import type { SessionStatus } from '@/utils/session/sessionStatus';
 
 /** For components inside a `SessionContext`, which Turbine home provides. */
 export function useSession(): Session {
-  const session = useContext(SessionContext);
-  if (session === null) throw new Error('useSession requires a SessionContext ancestor');
-  return session;
+  return useRequiredContext(SessionContext, 'SessionContext');
 }
 
 export function useCurrentSession(): Session | null {

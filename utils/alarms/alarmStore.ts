@@ -6,7 +6,7 @@ import { ALARM_COUNT } from '@/utils/panel/panelLayout';
 import type { ManagedConnection } from '@/utils/session/managedConnection';
 import type { SessionClock } from '@/utils/session/sessionClock';
 import type { ReadonlyStore } from '@/utils/stores/readonlyStore';
-import { getNumericValue, MISSING_READING } from '@/utils/variables/variableReading';
+import { getLiveNumber, MISSING_READING } from '@/utils/variables/variableReading';
 
 const REFRESH_INTERVAL_MS = 5000;
 // Each refresh has 1 s to answer; otherwise the banner would turn grey once in every interval.
@@ -78,8 +78,7 @@ export function createAlarmStore(connection: ManagedConnection, clock: SessionCl
 
   connection.addPollListener((event) => {
     if (event.type !== 'readings') return;
-    const reading = event.readings.get(ALARM_COUNT.id) ?? MISSING_READING;
-    const newAlarmCount = reading.isStale ? null : getNumericValue(reading);
+    const newAlarmCount = getLiveNumber(event.readings.get(ALARM_COUNT.id) ?? MISSING_READING);
     if (newAlarmCount === alarmCount) return;
     alarmCount = newAlarmCount;
     revision += 1;

@@ -1,3 +1,4 @@
+import type { Menu } from '@/utils/menu/menu';
 import type { VariableDefinition } from '@/utils/variables/variable';
 
 export type PanelGroup = {
@@ -6,7 +7,9 @@ export type PanelGroup = {
   rows: VariableDefinition[][];
 };
 
-/** `step` sets the fraction digits, so that the panel needs nothing from the menu. */
+export const PHASE_NAMES = ['L1', 'L2', 'L3'];
+
+/** `step` sets the fraction digits, so that the panel works before the menu arrives. */
 function defineVariable(
   id: string,
   name: string,
@@ -18,8 +21,8 @@ function defineVariable(
 }
 
 function definePhases(idPrefix: string, name: string, unit: string): VariableDefinition[] {
-  return [1, 2, 3].map((phase) =>
-    defineVariable(`${idPrefix}${phase}`, `${name} L${phase}`, unit, 1),
+  return PHASE_NAMES.map((phaseName, index) =>
+    defineVariable(`${idPrefix}${index + 1}`, `${name} ${phaseName}`, unit, 1),
   );
 }
 
@@ -70,3 +73,12 @@ export const PANEL_GROUPS: PanelGroup[] = [
 export const PANEL_DEFINITIONS: VariableDefinition[] = PANEL_GROUPS.flatMap((group) =>
   group.rows.flat(),
 );
+
+/** Enum labels are the only part of a tile that comes from the menu. */
+export function addMenuOptions(
+  definition: VariableDefinition,
+  menu: Menu | null,
+): VariableDefinition {
+  const options = menu?.definitionsById.get(definition.id)?.options;
+  return definition.type === 'enum' && options ? { ...definition, options } : definition;
+}

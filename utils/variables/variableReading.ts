@@ -27,3 +27,13 @@ export function isSameReading(first: VariableReading, second: VariableReading): 
 export function getNumericValue(reading: VariableReading): number | null {
   return typeof reading.value === 'number' ? reading.value : null;
 }
+
+export function getLiveNumber(reading: VariableReading): number | null {
+  return reading.isStale ? null : getNumericValue(reading);
+}
+
+/** Null if none of `readings` is stale. */
+export function getOldestAgeSeconds(readings: VariableReading[]): number | null {
+  const agesSeconds = readings.flatMap((reading) => reading.ageSeconds ?? []);
+  return agesSeconds.length > 0 ? Math.max(...agesSeconds) : null;
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Compass } from '@/components/panel/Compass';
+import { ProcessFigures } from '@/components/panel/ProcessFigures';
+import { Rotor } from '@/components/panel/Rotor';
+import { Card } from '@/components/ui/Card';
+import { SPACING } from '@/utils/theme/tokens';
+
+const MAX_GRAPHIC_SIZE = 112;
+const GRAPHIC_SIZE_RATIO = 0.24;
+/** Above this font scale the figures no longer fit between the two graphics. */
+const MAX_INLINE_FONT_SCALE = 1.2;
+
+export function ProcessOverview(): ReactElement {
+  const { width, height, fontScale } = useWindowDimensions();
+  const graphicSize = Math.min(MAX_GRAPHIC_SIZE, Math.min(width, height) * GRAPHIC_SIZE_RATIO);
+  const hasInlineFigures = fontScale <= MAX_INLINE_FONT_SCALE;
+
+  return (
+    <Card style={styles.card}>
+      {!hasInlineFigures && <ProcessFigures />}
+      <View style={styles.row}>
+        <Rotor size={graphicSize} />
+        {hasInlineFigures && <ProcessFigures />}
+        <Compass size={graphicSize} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
+});
