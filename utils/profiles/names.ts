@@ -2,13 +2,18 @@ import { MAX_NAME_LENGTH } from '@/utils/profiles/profile';
 
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
+/** Pasted text can contain decomposed accents, tabs, line breaks and non-breaking spaces. */
+export function normalizeName(name: string): string {
+  return name.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
 /** Two profile names, or two target labels, are equal when their keys are equal. */
 export function getNameKey(name: string): string {
-  return name.trim().normalize('NFC').toLowerCase();
+  return normalizeName(name).toLowerCase();
 }
 
 /** Truncates `name`, never `suffix`, to keep the result within MAX_NAME_LENGTH. */
-function appendSuffix(name: string, suffix: string): string {
+export function appendSuffix(name: string, suffix: string): string {
   const truncatedName = name
     .trim()
     .slice(0, MAX_NAME_LENGTH - suffix.length)
@@ -38,17 +43,4 @@ export function createCopyName(name: string, existingNames: string[]): string {
     (count) => appendSuffix(baseName, count === 1 ? ' copy' : ` copy ${count}`),
     existingNames,
   );
-}
-
-/** Increments the last number in `label` until the label is unused: "WTG 07" gives "WTG 08". */
-export function createNextLabel(label: string, existingLabels: string[]): string {
-  // At most 9 digits, so that the number stays exact.
-  const [, prefix, digits, suffix] = /^(.*?)(\d{1,9})(\D*)$/.exec(label.trim()) ?? [];
-  if (digits === undefined) return createCopyName(label, existingLabels);
-
-  const nextLabel = findUnusedName(
-    (count) => `${prefix}${String(Number(digits) + count).padStart(digits.length, '0')}${suffix}`,
-    existingLabels,
-  );
-  return nextLabel.length <= MAX_NAME_LENGTH ? nextLabel : createCopyName(label, existingLabels);
 }

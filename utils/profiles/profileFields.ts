@@ -1,19 +1,26 @@
 import { z } from 'zod';
 
 import { INVALID_PORT_MESSAGE, parsePort } from '@/utils/hosts/parsePort';
+import { normalizeName } from '@/utils/profiles/names';
 import { MAX_LOGIN_LENGTH, MAX_NAME_LENGTH } from '@/utils/profiles/profile';
 
-export const profileNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a profile name.')
-  .max(MAX_NAME_LENGTH, `A profile name has at most ${MAX_NAME_LENGTH} characters.`);
+const CONTROL_CHARACTER = /\p{Cc}/u;
 
-export const labelSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a label.')
-  .max(MAX_NAME_LENGTH, `A label has at most ${MAX_NAME_LENGTH} characters.`);
+function createNameSchema(fieldName: string): z.ZodString {
+  return z
+    .string()
+    .overwrite(normalizeName)
+    .min(1, `Enter a ${fieldName}.`)
+    .max(MAX_NAME_LENGTH, `A ${fieldName} has at most ${MAX_NAME_LENGTH} characters.`)
+    .refine(
+      (text) => !CONTROL_CHARACTER.test(text),
+      `The ${fieldName} contains a hidden character. Type it again.`,
+    );
+}
+
+export const profileNameSchema = createNameSchema('profile name');
+
+export const labelSchema = createNameSchema('label');
 
 export const portTextSchema = z
   .string()

@@ -1,0 +1,120 @@
+import type { LucideIcon } from 'lucide-react-native';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import { RADIUS, SPACING, type ColorName } from '@/utils/theme/tokens';
+
+const ACTION_WIDTH = 76;
+/** Three actions fit a 320 wide screen up to this scale. The row's menu has them at full scale. */
+const MAX_ACTION_FONT_SCALE = 1.3;
+
+export type SwipeAction = {
+  label: string;
+  icon: LucideIcon;
+  foreground: ColorName;
+  background: ColorName;
+  onPress: () => void;
+};
+
+type SwipeableRowProps = {
+  actions: SwipeAction[];
+  rowId: string;
+  /** Shared by the rows of a list, so that at most one is open. Only a swipe opens a row. */
+  openRowId: string | null;
+  setOpenRowId: Dispatch<SetStateAction<string | null>>;
+  children: ReactNode;
+};
+
+export function SwipeableRow({
+  actions,
+  rowId,
+  openRowId,
+  setOpenRowId,
+  children,
+}: SwipeableRowProps): ReactElement {
+  const { colors } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isOpen = rowId === openRowId;
+
+  // Swipeable rebuilds its gestures whenever one of these callbacks changes.
+  const markOpen = useCallback(() => setOpenRowId(rowId), [rowId, setOpenRowId]);
+  const markClosed = useCallback(
+    () => setOpenRowId((currentId) => (currentId === rowId ? null : currentId)),
+    [rowId, setOpenRowId],
+  );
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const swipeable = swipeableRef.current;
+    return () => swipeable?.close();
+  }, [isOpen]);
+
+  function runAction(action: SwipeAction): void {
+    markClosed();
+    action.onPress();
+  }
+
+  function renderActions(): ReactElement {
+    return (
+      <View aria-hidden={!isOpen} style={styles.actions}>
+        {actions.map((action) => (
+          <Touchable
+            key={action.label}
+            onPress={() => runAction(action)}
+            style={[styles.action, { backgroundColor: colors[action.background] }]}
+          >
+            <Icon icon={action.icon} color={action.foreground} />
+            <Text
+              size="caption"
+              weight="semibold"
+              color={action.foreground}
+              maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
+            >
+              {action.label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      rightThreshold={ACTION_WIDTH / 2}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={markOpen}
+      onSwipeableWillClose={markClosed}
+      containerStyle={styles.container}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderRadius: RADIUS.card },
+  actions: { flexDirection: 'row' },
+  action: {
+    minWidth: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+  },
+});

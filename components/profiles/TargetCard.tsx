@@ -1,0 +1,81 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { TargetFields } from '@/components/profiles/TargetFields';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { TARGET_FIELD_NAMES, useProfileForm } from '@/hooks/useProfileForm';
+import { formatTargetSummary, formatTargetTitle } from '@/utils/profiles/targetText';
+import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
+
+type TargetCardProps = {
+  index: number;
+  isExpanded: boolean;
+  onToggle: () => void;
+  menu: ReactNode;
+};
+
+/** Subscribes to its own target only, so that a keystroke renders no other card. */
+export function TargetCard({ index, isExpanded, onToggle, menu }: TargetCardProps): ReactElement {
+  const { control } = useProfileForm();
+  const target = useWatch({ control, name: `targets.${index}` });
+  const { errors } = useFormState({
+    control,
+    name: TARGET_FIELD_NAMES.map((name) => `targets.${index}.${name}` as const),
+  });
+  const targetErrors = errors.targets?.[index];
+  const errorMessage = TARGET_FIELD_NAMES.map((name) => targetErrors?.[name]?.message).find(
+    Boolean,
+  );
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Touchable aria-expanded={isExpanded} onPress={() => onToggle()} style={styles.summary}>
+          <View style={styles.text}>
+            <Text weight="semibold" numberOfLines={isExpanded ? 1 : 3}>
+              {formatTargetTitle(target.label, index)}
+            </Text>
+            {errorMessage && !isExpanded ? (
+              <FieldError message={errorMessage} />
+            ) : (
+              <Text size="caption" color="textMuted" numberOfLines={isExpanded ? 1 : 3}>
+                {formatTargetSummary(target)}
+              </Text>
+            )}
+          </View>
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
+        </Touchable>
+        {menu}
+      </View>
+      {isExpanded && (
+        <>
+          <Divider />
+          <TargetFields index={index} target={target} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row' },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_SIZE.row,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+});
