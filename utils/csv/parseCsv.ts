@@ -1,0 +1,35 @@
+import { parse } from 'papaparse';
+
+export type CsvRow = {
+  cells: string[];
+  /** Counts from 1 and includes empty lines. */
+  lineNumber: number;
+  /** Greater than `lineNumber` if a quoted cell contains a line break. */
+  lastLineNumber: number;
+  /** An unmatched quotation mark can merge any number of later lines into this row. */
+  hasQuoteError: boolean;
+};
+
+export function isBlank(cell: string): boolean {
+  return cell.trim() === '';
+}
+
+/** Omits rows whose cells are all blank. */
+export function parseCsv(text: string, delimiter: string): CsvRow[] {
+  const rows: CsvRow[] = [];
+  let lineNumber = 1;
+
+  // papaparse accepts one kind of line break for the whole text.
+  parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+    delimiter,
+    newline: '\n',
+    step({ data: cells, errors }) {
+      const lastLineNumber = lineNumber + cells.join('').split('\n').length - 1;
+      if (!cells.every(isBlank)) {
+        rows.push({ cells, lineNumber, lastLineNumber, hasQuoteError: errors.length > 0 });
+      }
+      lineNumber = lastLineNumber + 1;
+    },
+  });
+  return rows;
+}

@@ -1,0 +1,133 @@
+import { isBlank, parseCsv, type CsvRow } from '@/utils/csv/parseCsv';
+import { parseHost } from '@/utils/hosts/parseHost';
+import { matchColumns, type ColumnIndexes } from '@/utils/transfer/columnNames';
+
+// Each is tried in turn, because a title or notes with commas mislead papaparse's own guess.
+const DELIMITERS = ['\t', ';', ','];
+const MAX_HEADER_ROW_INDEX = 30;
+const DOTTED_NAME_PATTERN = /\w\.\w/;
+const IP_ADDRESS_PATTERN = /\d\.\d+\.\d+\.\d/;
+
+export type Table = {
+  /** Empty for a table of labels and hosts without a header. */
+  headerCells: string[];
+  columnIndexes: ColumnIndexes;
+  columnCount: number;
+  titleRows: CsvRow[];
+  dataRows: CsvRow[];
+};
+
+export type TableResult = { isValid: true; table: Table } | { isValid: false; message: string };
+
+function getFilledIndexes({ cells }: CsvRow): number[] {
+  return cells.flatMap((cell, index) => (isBlank(cell) ? [] : [index]));
+}
+
+function hasMatchingCell({ cells }: CsvRow, pattern: RegExp): boolean {
+  return cells.some((cell) => pattern.test(cell));
+}
+
+function findQuoteError(rows: CsvRow[]): TableResult | null {
+  const row = rows.find(({ hasQuoteError }) => hasQuoteError);
+  if (!row) return null;
+  return {
+    isValid: false,
+    message: `Line ${row.lineNumber} has a quotation mark (") that does not enclose a whole cell. Remove it and try again.`,
+  };
+}
+
+function findTableWithHeader(rows: CsvRow[]): TableResult | null {
+  for (const [index, { cells, lineNumber }] of rows.slice(0, MAX_HEADER_ROW_INDEX + 1).entries()) {
+    const { columnIndexes, ambiguousName } = matchColumns(cells);
+    if (columnIndexes.label === undefined || columnIndexes.host === undefined) continue;
+    if (ambiguousName !== null) {
+      return {
+        isValid: false,
+        message: `Line ${lineNumber} has more than one “${ambiguousName}” column. Rename or remove the ones that Uptower should not use.`,
+      };
+    }
+    const table = {
+      headerCells: cells,
+      columnIndexes,
+      columnCount: cells.length,
+      titleRows: rows.slice(0, index),
+      dataRows: rows.slice(index + 1),
+    };
+    return findQuoteError(rows) ?? { isValid: true, table };
+  }
+  return null;
+}
+
+/** Keeps a table such as "IP, Password" from being read as hosts and labels. */
+function findIncompleteHeader(rows: CsvRow[]): TableResult | null {
+  for (const row of rows.slice(0, MAX_HEADER_ROW_INDEX + 1)) {
+    if (getFilledIndexes(row).length < 2 || hasMatchingCell(row, DOTTED_NAME_PATTERN)) continue;
+    const { label, host } = matchColumns(row.cells).columnIndexes;
+    if (label === undefined && host === undefined) continue;
+    const missingColumn =
+      label === undefined
+        ? 'labels. Name that column “Label” or “Turbine”.'
+        : 'hosts. Name that column “Host” or “IP address”.';
+    return {
+      isValid: false,
+      message: `Line ${row.lineNumber} names no column of ${missingColumn}`,
+    };
+  }
+  return null;
+}
+
+/** A label such as "WTG01" is a valid hostname too, so dots and IP addresses add to the score. */
+function getHostScore(rows: CsvRow[], columnIndex: number): number {
+  const cells = rows.map((row) => row.cells[columnIndex] ?? '');
+  return (
+    cells.filter((cell) => parseHost(cell).isValid).length +
+    cells.filter((cell) => DOTTED_NAME_PATTERN.test(cell)).length +
+    cells.filter((cell) => IP_ADDRESS_PATTERN.test(cell)).length
+  );
+}
+
+function findTwoColumnTable(rows: CsvRow[]): TableResult | null {
+  const indexPairs = rows.map(getFilledIndexes).filter((indexes) => indexes.length === 2);
+  const [leftIndex, rightIndex] = indexPairs[0] ?? [];
+  if (leftIndex === undefined || rightIndex === undefined) return null;
+  if (indexPairs.length < rows.length / 2) return null;
+
+  const leftScore = getHostScore(rows, leftIndex);
+  const rightScore = getHostScore(rows, rightIndex);
+  if (leftScore === 0 && rightScore === 0) return null;
+
+  // Above IP addresses, a row without digits is a title or a header in another language. As data,
+  // "Anlage; Adresse" would become a target with the hostname "adresse".
+  const firstDataIndex = rows.some((row) => hasMatchingCell(row, IP_ADDRESS_PATTERN))
+    ? rows.findIndex(
+        (row) => hasMatchingCell(row, /\d/) || hasMatchingCell(row, DOTTED_NAME_PATTERN),
+      )
+    : 0;
+  const table = {
+    headerCells: [],
+    columnIndexes:
+      leftScore > rightScore
+        ? { host: leftIndex, label: rightIndex }
+        : { label: leftIndex, host: rightIndex },
+    columnCount: rightIndex + 1,
+    titleRows: rows.slice(0, firstDataIndex),
+    dataRows: rows.slice(firstDataIndex),
+  };
+  return findQuoteError(rows) ?? { isValid: true, table };
+}
+
+/** Finds the delimiter, the columns and the first data row of a spreadsheet's text. */
+export function findTable(text: string): TableResult {
+  const rowsByDelimiter = DELIMITERS.map((delimiter) => parseCsv(text, delimiter));
+  for (const findResult of [findTableWithHeader, findIncompleteHeader, findTwoColumnTable]) {
+    for (const rows of rowsByDelimiter) {
+      const result = findResult(rows);
+      if (result) return result;
+    }
+  }
+  return {
+    isValid: false,
+    message:
+      'No table was found. Use two columns of labels and hosts, or name the columns “Label” and “Host” in the first line. Separate columns with tabs, commas or semicolons.',
+  };
+}
