@@ -105,6 +105,8 @@ module.exports = defineConfig([
       ...createLibraryRule(),
       ...createLayerRule(),
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }],
+      // A dev or transitive package would reach the bundle without being on the reviewed list.
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
       'no-console': 'error',
       'no-restricted-globals': [
         'error',
