@@ -32,6 +32,8 @@ export type Menu = {
   entries: MenuEntry[];
   items: MenuItem[];
   definitionsById: ReadonlyMap<string, VariableDefinition>;
+  /** Has one item for a variable that several items show. */
+  itemsByVariableId: ReadonlyMap<string, MenuItem>;
   /** True if a node has an unknown parent or variable, repeats an id, or is part of a cycle. */
   hasSkippedNodes: boolean;
 };
@@ -105,7 +107,11 @@ export function buildMenu({ nodes, definitions }: MenuResponse): BuildMenuResult
   if (isTooDeep) return { isOk: false, errorCode: 'tooManyLevels' };
 
   const hasSkippedNodes = entries.length < nodes.length;
-  return { isOk: true, value: { rootEntries, entries, items, definitionsById, hasSkippedNodes } };
+  const itemsByVariableId = new Map(items.map((item) => [item.definition.id, item]));
+  return {
+    isOk: true,
+    value: { rootEntries, entries, items, definitionsById, itemsByVariableId, hasSkippedNodes },
+  };
 }
 
 /** The groups above `entry`, starting at the top level. */

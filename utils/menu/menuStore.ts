@@ -13,7 +13,7 @@ export type MenuState =
   | { status: 'ready'; menu: Menu };
 
 export type MenuStore = ReadonlyStore<MenuState> & {
-  /** Does nothing while a request is in flight or once the menu is cached. Never rejects. */
+  /** For Retry. Does nothing while a request is in flight. Never rejects. */
   loadMenu: () => Promise<void>;
 };
 
@@ -23,7 +23,7 @@ export function createMenuStore(connection: Connection): MenuStore {
   let isRequestInFlight = false;
 
   async function loadMenu(): Promise<void> {
-    if (isRequestInFlight || store.getState().status === 'ready') return;
+    if (isRequestInFlight) return;
     isRequestInFlight = true;
     setState({ status: 'loading' }, true);
     const response = await connection.readMenu();

@@ -38,6 +38,11 @@ export type WriteLogStore = StoredDocument<z.infer<typeof writeLogSchema>> & {
   removeEntry: (entryId: string) => Promise<void>;
 };
 
+/** A refused write certainly changed nothing. Any other write may have changed the value. */
+export function isRefused({ result }: WriteRequest): boolean {
+  return result === 'rejected' || result === 'denied';
+}
+
 export function createWriteLogStore({
   keyValueStore,
   createId,

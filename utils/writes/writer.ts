@@ -6,7 +6,12 @@ import type { VariableValue } from '@/utils/variables/variable';
 import type { VariableReading } from '@/utils/variables/variableReading';
 import { sendWrite } from '@/utils/writes/sendWrite';
 import { validateValue } from '@/utils/writes/validateValue';
-import type { WriteLogStore, WriteRequest, WriteResult } from '@/utils/writes/writeLogStore';
+import {
+  isRefused,
+  type WriteLogStore,
+  type WriteRequest,
+  type WriteResult,
+} from '@/utils/writes/writeLogStore';
 import { getWriteRestriction, type WriteRestriction } from '@/utils/writes/writePermission';
 
 /** What the user saw when they tapped Confirm. */
@@ -112,7 +117,7 @@ export function createWriter({ connection, writeLogStore, addMarker }: WriterOpt
   }
 
   function addTrendMarker(entry: WriteRequest): void {
-    if (entry.result === 'rejected' || entry.result === 'denied') return;
+    if (isRefused(entry)) return;
     addMarker({
       timeMs: Date.parse(entry.sentAt),
       itemName: entry.itemName,

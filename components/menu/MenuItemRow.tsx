@@ -1,0 +1,102 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AddTrendButton } from '@/components/menu/AddTrendButton';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { ReadingText } from '@/components/writes/ReadingText';
+import { useSessionStatus } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import { useVariableReading } from '@/hooks/useVariableReading';
+import type { MenuItem } from '@/utils/menu/menu';
+import { getMenuPath } from '@/utils/menu/searchMenu';
+import { getTileLabel } from '@/utils/panel/getTileLabel';
+import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
+import { isReadOnly } from '@/utils/writes/writePermission';
+import { RESTRICTION_TEXTS } from '@/utils/writes/writeText';
+
+/** A value that leaves the name less width than this moves to its own line. */
+const MIN_NAME_WIDTH = 96;
+
+type MenuItemRowProps = {
+  item: MenuItem;
+  shouldShowPath: boolean;
+  onEdit: (item: MenuItem) => void;
+};
+
+export const MenuItemRow = memo(function MenuItemRow({
+  item,
+  shouldShowPath,
+  onEdit,
+}: MenuItemRowProps): ReactElement {
+  const { name, definition } = item;
+  const { showToast } = useToast();
+  const { fontScale } = useWindowDimensions();
+  const reading = useVariableReading(definition.id);
+  const isLocked = useSessionStatus((status) => isReadOnly(definition, status));
+  const path = shouldShowPath ? getMenuPath(item) : '';
+  const readingLabel = getTileLabel({ ...definition, name }, reading, false);
+  const labelParts = [readingLabel, isLocked && 'read-only', path];
+
+  function explainLock(): void {
+    const restriction = definition.isWritable ? 'readOnlyAccess' : 'readOnlyItem';
+    showToast({ tone: 'accent', ...RESTRICTION_TEXTS[restriction] });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        accessibilityHint={isLocked ? undefined : 'Changes the value'}
+        onPress={isLocked ? explainLock : () => onEdit(item)}
+        style={styles.item}
+      >
+        <View style={styles.content}>
+          <View style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+            <Text weight="medium">{name}</Text>
+            {path !== '' && (
+              <Text size="caption" color="textMuted">
+                {path}
+              </Text>
+            )}
+          </View>
+          <ReadingText reading={reading} definition={definition} />
+        </View>
+        <View testID={isLocked ? 'lock-icon' : 'edit-icon'}>
+          <Icon
+            icon={isLocked ? Lock : Pencil}
+            size={18}
+            color={isLocked ? 'textMuted' : 'accent'}
+          />
+        </View>
+      </Touchable>
+      <AddTrendButton item={item} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  item: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_SIZE.row,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+});

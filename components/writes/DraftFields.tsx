@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { NumberField } from '@/components/writes/NumberField';
+import { OptionPicker } from '@/components/writes/OptionPicker';
+import { ReadingText } from '@/components/writes/ReadingText';
+import { ToggleField } from '@/components/writes/ToggleField';
+import { useTheme } from '@/hooks/useTheme';
+import type { WriteDraft } from '@/hooks/useWriteDraft';
+import { RADIUS, SPACING } from '@/utils/theme/tokens';
+import type { VariableDefinition } from '@/utils/variables/variable';
+import type { VariableReading } from '@/utils/variables/variableReading';
+import { isNumeric } from '@/utils/writes/draft';
+
+type DraftFieldsProps = {
+  definition: VariableDefinition;
+  reading: VariableReading;
+  draft: WriteDraft;
+};
+
+export function DraftFields({ definition, reading, draft }: DraftFieldsProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View accessible style={[styles.currentValue, { backgroundColor: colors.background }]}>
+        <Text color="textMuted">Current value</Text>
+        <ReadingText reading={reading} definition={definition} size="heading" />
+      </View>
+      {isNumeric(definition) && (
+        <NumberField definition={definition} currentValue={reading.value} draft={draft} />
+      )}
+      {definition.type === 'enum' && (
+        <OptionPicker options={definition.options ?? []} draft={draft} />
+      )}
+      {definition.type === 'bool' && <ToggleField draft={draft} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  currentValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Sheet } from '@/components/ui/Sheet';
+import { ConfirmationButtons } from '@/components/writes/ConfirmationButtons';
+import { ConfirmationDetails } from '@/components/writes/ConfirmationDetails';
+import { DraftFields } from '@/components/writes/DraftFields';
+import { useSession, useSessionStatus } from '@/hooks/useSession';
+import { useVariableReading } from '@/hooks/useVariableReading';
+import { useVariableSubscription } from '@/hooks/useVariableSubscription';
+import { useWriteDraft } from '@/hooks/useWriteDraft';
+import { useWriteFlow } from '@/hooks/useWriteFlow';
+import type { MenuItem } from '@/utils/menu/menu';
+import { getMenuPath } from '@/utils/menu/searchMenu';
+import type { VariableValue } from '@/utils/variables/variable';
+import { getWriteRestriction } from '@/utils/writes/writePermission';
+import { RESTRICTION_TEXTS } from '@/utils/writes/writeText';
+
+type EditValueSheetProps = {
+  item: MenuItem;
+  /** Fills in the draft, for a restore. */
+  initialValue?: VariableValue;
+  onClose: () => void;
+};
+
+/** The draft and its confirmation share one sheet, because iOS presents one modal at a time. */
+export function EditValueSheet({ item, initialValue, onClose }: EditValueSheetProps): ReactElement {
+  const { definition } = item;
+  const { target } = useSession().connection;
+  const restriction = useSessionStatus((status) => getWriteRestriction(definition, status));
+  useVariableSubscription([definition.id]);
+  const reading = useVariableReading(definition.id);
+  const draft = useWriteDraft(definition, { currentValue: reading.value, initialValue });
+  const { step, showConfirmation, returnToDraft, confirmWrite } = useWriteFlow(onClose);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function reviewDraft(): void {
+    draft.submit((newValue) => {
+      Keyboard.dismiss();
+      showConfirmation({ item, oldReading: reading, newValue, hasSeenChange: false });
+    });
+  }
+
+  function requestClose(): void {
+    // Closing during a write would look like cancelling it, which is not possible.
+    if (step && step.phase !== 'ready') return;
+    if (draft.hasTypedText) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  const footer = step ? (
+    <ConfirmationButtons
+      phase={step.phase}
+      isRestricted={restriction !== null}
+      onConfirm={confirmWrite}
+      onBack={returnToDraft}
+    />
+  ) : (
+    <Button
+      label="Write"
+      isDisabled={!draft.isValid || restriction !== null}
+      onPress={reviewDraft}
+    />
+  );
+  const location = [target.label, getMenuPath(item)].filter(Boolean).join(' · ');
+
+  return (
+    <Sheet
+      title={step ? 'Confirm change' : item.name}
+      subtitle={step ? item.name : location}
+      footer={footer}
+      onClose={requestClose}
+    >
+      {restriction && step?.phase !== 'writing' && (
+        <Banner tone="warning" {...RESTRICTION_TEXTS[restriction]} />
+      )}
+      {step ? (
+        <ConfirmationDetails step={step} />
+      ) : (
+        <DraftFields definition={definition} reading={reading} draft={draft} />
+      )}
+      {isConfirmingDiscard && (
+        <Dialog
+          title="Discard the new value?"
+          message="It has not been written to the controller."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useMemo } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
+import {
+  createDraftSchema,
+  formatDraftText,
+  getInitialDraftText,
+  isNumeric,
+} from '@/utils/writes/draft';
+
+export type WriteDraft = {
+  text: string;
+  /** Why `text` is invalid. Undefined while it is valid or still untouched and empty. */
+  hint: string | undefined;
+  isValid: boolean;
+  hasTypedText: boolean;
+  setText: (text: string) => void;
+  /** Calls `onValid` with the parsed value, unless `text` is invalid. */
+  submit: (onValid: (value: VariableValue) => void) => void;
+};
+
+type DraftOptions = { currentValue: VariableValue | null; initialValue: VariableValue | undefined };
+
+/** The options are read on the first render only, so a poll never changes the draft. */
+export function useWriteDraft(
+  definition: VariableDefinition,
+  { currentValue, initialValue }: DraftOptions,
+): WriteDraft {
+  const resolver = useMemo(() => zodResolver(createDraftSchema(definition)), [definition]);
+  const isPrefilled = initialValue !== undefined;
+  const { control, formState, handleSubmit, trigger } = useForm({
+    resolver,
+    mode: 'onChange',
+    defaultValues: {
+      newValue: isPrefilled
+        ? formatDraftText(initialValue, definition)
+        : getInitialDraftText(currentValue, definition),
+    },
+  });
+  const { field, fieldState } = useController({ control, name: 'newValue' });
+
+  // A logged value can be outside today's limits, and then needs its hint from the start.
+  useEffect(() => {
+    if (isPrefilled) void trigger();
+  }, [isPrefilled, trigger]);
+
+  return {
+    text: field.value,
+    hint: fieldState.error?.message,
+    isValid: formState.isValid,
+    hasTypedText: fieldState.isDirty && isNumeric(definition) && field.value !== '',
+    setText: field.onChange,
+    submit: (onValid) => void handleSubmit(({ newValue }) => onValid(newValue))(),
+  };
+}
