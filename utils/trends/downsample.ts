@@ -10,7 +10,7 @@ export function splitSegments(points: readonly TrendPoint[], maxValueJump: numbe
   let previousValue = 0;
   points.forEach(({ value, isAfterGap }, index) => {
     const isJump = value - previousValue > maxValueJump || previousValue - value > maxValueJump;
-    if (index > 0 && (isAfterGap || isJump)) {
+    if ((isAfterGap || isJump) && index > 0) {
       segments.push(points.slice(startIndex, index));
       startIndex = index;
     }

@@ -1,6 +1,7 @@
 import { isInRange } from '@/utils/trends/timeAxis';
 import type { TrendFrame } from '@/utils/trends/trendFrame';
 import { findFirstIndexFrom, type TrendPoint, type TrendSeries } from '@/utils/trends/trendSeries';
+import { MISSING_READING, type VariableReading } from '@/utils/variables/variableReading';
 
 /** In a gap, the cursor snaps only to a sample within this fraction of the time axis. */
 const GAP_SNAP_FRACTION = 0.02;
@@ -37,9 +38,9 @@ export function stepCursor(
 }
 
 /** The sample recorded exactly at `timeMs`, from the full series rather than the downsampled one. */
-export function findPointAt(series: TrendSeries, timeMs: number): TrendPoint | null {
+export function getRecordedReading(series: TrendSeries, timeMs: number): VariableReading {
   const point = series.points[findFirstIndexFrom(series.points, timeMs)];
-  return point?.timeMs === timeMs ? point : null;
+  return point?.timeMs === timeMs ? { ...MISSING_READING, value: point.value } : MISSING_READING;
 }
 
 function findNearestTime(

@@ -2,7 +2,6 @@ import type { Menu, MenuItem } from '@/utils/menu/menu';
 import { filterMenuEntries } from '@/utils/menu/searchMenu';
 import { PANEL_DEFINITIONS } from '@/utils/panel/panelLayout';
 import { normalizeSearchText } from '@/utils/search/normalizeSearchText';
-import type { VariableDefinition } from '@/utils/variables/variable';
 
 const PANEL_ITEMS: MenuItem[] = PANEL_DEFINITIONS.map((definition) => ({
   kind: 'item',

@@ -1,0 +1,86 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ChartStatus } from '@/components/trends/ChartStatus';
+import { CursorSurface } from '@/components/trends/CursorSurface';
+import { MarkerCaption } from '@/components/trends/MarkerCaption';
+import { TimeAxisLabels } from '@/components/trends/TimeAxisLabels';
+import { TrendSubplot } from '@/components/trends/TrendSubplot';
+import { Card } from '@/components/ui/Card';
+import { useSession } from '@/hooks/useSession';
+import { useTheme } from '@/hooks/useTheme';
+import { useTrendCursor } from '@/hooks/useTrendCursor';
+import { useTrendFrame } from '@/hooks/useTrendFrame';
+import { SPACING } from '@/utils/theme/tokens';
+import { createChartLayout, getMaxPlotWidth } from '@/utils/trends/chartLayout';
+
+const HORIZONTAL_PADDING = SPACING.md;
+
+type TrendChartProps = {
+  hasSideLegend: boolean;
+  /** Rendered beside the status, where the screen has no height for a row of controls. */
+  controls?: ReactNode;
+};
+
+export function TrendChart({ hasSideLegend, controls }: TrendChartProps): ReactElement {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const pausedAtMs = useStore(
+    useSession().trendStore,
+    ({ pausedSnapshot }) => pausedSnapshot?.endTimeMs ?? null,
+  );
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const viewport = useMemo(() => {
+    const width = Math.max(0, size.width - 2 * HORIZONTAL_PADDING);
+    return { width, height: size.height, fontScale, hasSideLegend };
+  }, [size, fontScale, hasSideLegend]);
+
+  const frame = useTrendFrame(getMaxPlotWidth(viewport));
+  const layout = useMemo(() => createChartLayout(frame.subplots, viewport), [frame, viewport]);
+  const cursor = useTrendCursor(frame);
+
+  function moveCursor(x: number): void {
+    cursor.moveToFraction((x - HORIZONTAL_PADDING - layout.plotLeft) / layout.plotWidth);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View
+        style={[styles.header, pausedAtMs !== null && { backgroundColor: colors.warningSurface }]}
+      >
+        <ChartStatus cursor={cursor} pausedAtMs={pausedAtMs} />
+        {controls}
+      </View>
+      <MarkerCaption markers={frame.markers} timeMs={cursor.timeMs ?? frame.timeRange.endMs} />
+      <CursorSurface
+        onMove={moveCursor}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        <ScrollView
+          contentContainerStyle={styles.subplots}
+          alwaysBounceVertical={false}
+          persistentScrollbar
+        >
+          {layout.plotWidth > 0 &&
+            frame.subplots.map((subplot) => (
+              <TrendSubplot
+                key={subplot.key}
+                frame={frame}
+                subplot={subplot}
+                layout={layout}
+                cursorTimeMs={cursor.timeMs}
+              />
+            ))}
+        </ScrollView>
+      </CursorSurface>
+      <TimeAxisLabels timeRange={frame.timeRange} layout={layout} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.xs },
+  subplots: { paddingHorizontal: HORIZONTAL_PADDING },
+});

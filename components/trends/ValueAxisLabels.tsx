@@ -1,0 +1,46 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/utils/theme/tokens';
+import { getPlotY, type ChartLayout } from '@/utils/trends/chartLayout';
+import type { Subplot } from '@/utils/trends/trendFrame';
+import { selectTicks } from '@/utils/trends/valueAxis';
+
+type ValueAxisLabelsProps = { subplot: Subplot; layout: ChartLayout };
+
+/** Native text instead of Skia text, so that it follows the system's font scale. */
+export const ValueAxisLabels = memo(function ValueAxisLabels({
+  subplot,
+  layout,
+}: ValueAxisLabelsProps): ReactElement {
+  const { labelHeight, plotLeft, plotWidth } = layout;
+  const ticks = selectTicks(subplot.axis, Math.floor(layout.getPlotHeight(subplot) / labelHeight));
+
+  return (
+    <>
+      {ticks.map(({ fraction, label }) => {
+        const y = getPlotY(layout, subplot, fraction);
+        const placement = subplot.axis.isDiscrete
+          ? { top: y - labelHeight, left: plotLeft, width: plotWidth }
+          : [styles.number, { top: y - labelHeight / 2, width: plotLeft - SPACING.xs }];
+        return (
+          <Text
+            key={fraction}
+            size="caption"
+            color="textMuted"
+            numberOfLines={1}
+            style={[styles.label, placement]}
+          >
+            {label}
+          </Text>
+        );
+      })}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute' },
+  number: { left: 0, textAlign: 'right' },
+});
