@@ -26,7 +26,7 @@ export function Compass({ size }: { size: number }): ReactElement {
   const windDegrees = getNumericValue(windDirection);
 
   return (
-    <View aria-hidden testID="compass">
+    <View aria-hidden>
       <Svg width={size} height={size} viewBox={CENTERED_VIEW_BOX}>
         <Circle r={40} fill="none" stroke={colors.textMuted} strokeWidth={2.5} opacity={0.25} />
         <Path d={TICKS_PATH} stroke={colors.textMuted} strokeWidth={1.5} opacity={0.5} />

@@ -9,8 +9,8 @@ import { ValueText } from '@/components/ui/ValueText';
 import { useTheme } from '@/hooks/useTheme';
 import { useAddTrend, useTrendColor } from '@/hooks/useTrendSelection';
 import { useVariableReading } from '@/hooks/useVariableReading';
-import { getTileLabel } from '@/utils/panel/getTileLabel';
 import { RADIUS, SPACING } from '@/utils/theme/tokens';
+import { describeReading } from '@/utils/variables/describeReading';
 import { formatValue } from '@/utils/variables/formatValue';
 import type { VariableDefinition } from '@/utils/variables/variable';
 
@@ -41,11 +41,12 @@ export const PanelTile = memo(function PanelTile({
 
   const { minWidth, maxLength } = phaseName ? PHASE_METRICS : REGULAR_METRICS;
   const valueText = formatValue(reading.value, definition);
+  const label = `${definition.name}, ${describeReading(reading, definition)}`;
   const backgroundColor = reading.isStale ? colors.surfaceMuted : colors.surface;
 
   return (
     <Touchable
-      aria-label={getTileLabel(definition, reading, trendColor !== null)}
+      aria-label={trendColor === null ? label : `${label}, trended`}
       accessibilityHint="Adds this value to Trends"
       onPress={() => addTrend(definition)}
       style={[styles.tile, { backgroundColor, flexBasis: minWidth * fontScale }]}

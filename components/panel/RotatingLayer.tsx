@@ -10,16 +10,25 @@ type RotatingLayerProps = {
   angleDegrees: SharedValue<number>;
   /** SVG elements in the coordinates of `CENTERED_VIEW_BOX`. */
   children: ReactNode;
+  testID?: string;
 };
 
 /** Rotates the view instead of the SVG elements, so an animation frame redraws nothing. */
-export function RotatingLayer({ size, angleDegrees, children }: RotatingLayerProps): ReactElement {
+export function RotatingLayer({
+  size,
+  angleDegrees,
+  children,
+  testID,
+}: RotatingLayerProps): ReactElement {
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${angleDegrees.get()}deg` }],
   }));
 
   return (
-    <Animated.View style={[{ position: 'absolute', width: size, height: size }, rotationStyle]}>
+    <Animated.View
+      testID={testID}
+      style={[{ position: 'absolute', width: size, height: size }, rotationStyle]}
+    >
       <Svg width={size} height={size} viewBox={CENTERED_VIEW_BOX}>
         {children}
       </Svg>

@@ -23,11 +23,11 @@ export function Rotor({ size }: { size: number }): ReactElement {
   const isLive = speedRpm !== null;
 
   return (
-    <View aria-hidden testID="rotor" style={styles.turbine}>
+    <View aria-hidden style={styles.turbine}>
       <Svg width={size} height={size * HEIGHT_RATIO} viewBox={TOWER_VIEW_BOX}>
         <Path d={TOWER_PATH} fill={colors.textMuted} opacity={0.45} />
       </Svg>
-      <RotatingLayer size={size} angleDegrees={angleDegrees}>
+      <RotatingLayer testID="rotor" size={size} angleDegrees={angleDegrees}>
         {BLADE_ANGLES_DEGREES.map((bladeAngle) => (
           <Path
             key={bladeAngle}

@@ -3,15 +3,12 @@ import { formatValue } from '@/utils/variables/formatValue';
 import type { VariableDefinition } from '@/utils/variables/variable';
 import type { VariableReading } from '@/utils/variables/variableReading';
 
-/** The accessible name of a panel tile, such as "Wind speed, 10.1 m/s". */
-export function getTileLabel(
-  definition: VariableDefinition,
+/** The text for screen readers, such as "10.1 m/s" or "10.1 m/s, 8 s old". */
+export function describeReading(
   { value, ageSeconds }: VariableReading,
-  isTrended: boolean,
+  definition: VariableDefinition,
 ): string {
+  if (value === null) return 'no value';
   const valueText = `${formatValue(value, definition)} ${definition.unit}`.trim();
-  const parts = [definition.name, value === null ? 'no value' : valueText];
-  if (ageSeconds !== null) parts.push(`${formatAge(ageSeconds)} old`);
-  if (isTrended) parts.push('trended');
-  return parts.join(', ');
+  return ageSeconds === null ? valueText : `${valueText}, ${formatAge(ageSeconds)} old`;
 }
