@@ -8,12 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { ValueText } from '@/components/ui/ValueText';
 import { useTheme } from '@/hooks/useTheme';
 import { useVariableReading } from '@/hooks/useVariableReading';
-import { getTileLabel } from '@/utils/panel/getTileLabel';
 import { FONT_SIZE, RADIUS, SPACING } from '@/utils/theme/tokens';
 import { getSeriesColor } from '@/utils/trends/seriesColor';
 import { formatClockTime } from '@/utils/trends/timeAxis';
 import { getRecordedReading } from '@/utils/trends/trendCursor';
 import type { TrendSeries } from '@/utils/trends/trendSeries';
+import { describeReading } from '@/utils/variables/describeReading';
 import { formatValue } from '@/utils/variables/formatValue';
 
 type LegendRowProps = { series: TrendSeries; cursorTimeMs: number | null; minHeight: number };
@@ -25,7 +25,7 @@ export function LegendRow({ series, cursorTimeMs, minHeight }: LegendRowProps): 
   const hasCursor = cursorTimeMs !== null;
   const reading = hasCursor ? getRecordedReading(series, cursorTimeMs) : liveReading;
   const timeSuffix = hasCursor ? `, at ${formatClockTime(cursorTimeMs)}` : '';
-  const accessibleName = getTileLabel(definition, reading, false) + timeSuffix;
+  const accessibleName = `${definition.name}, ${describeReading(reading, definition)}${timeSuffix}`;
 
   return (
     <View accessible aria-label={accessibleName} style={[styles.row, { minHeight }]}>

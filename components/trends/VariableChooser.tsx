@@ -50,7 +50,7 @@ export function VariableChooser({ onClose }: { onClose: () => void }): ReactElem
       {menuStatus === 'failed' && (
         <Banner
           tone="warning"
-          title="The menu did not load"
+          title="Could not load the menu"
           message="Only the panel's variables are listed."
           trailing={<BannerButton label="Retry" tone="warning" onPress={menuStore.loadMenu} />}
         />
