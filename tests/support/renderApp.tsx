@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
@@ -47,14 +48,14 @@ export async function enterText(label, text) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-/** Renders the real routes on the result of `createTestServices`. */
-export async function renderApp({ services }, initialUrl = '/') {
+/** Renders the real routes on the result of `createTestServices`, then opens `path`. */
+export async function renderApp({ services }, path = '/') {
   recordBackButtonHandlers();
   const view = renderRouter('./app', {
-    initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await advanceTime(MODAL_DISMISS_DURATION_MS);
+  if (path !== '/') await act(async () => router.push(path));
   return view;
 }
 

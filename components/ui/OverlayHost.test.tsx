@@ -1,0 +1,55 @@
+import { act, render, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { Sheet } from '@/components/ui/Sheet';
+import { ToastContext } from '@/contexts/ToastContext';
+import { MODAL_DISMISS_DURATION_MS } from '@/hooks/useModalPresentation';
+import { createToastStore } from '@/utils/toasts/toastStore';
+
+function createSheet(title) {
+  return <Sheet key={title} title={title} onClose={jest.fn()} />;
+}
+
+function renderInHost(element) {
+  jest.useFakeTimers();
+  const toastStore = createToastStore();
+  render(element, {
+    wrapper: ({ children }) => (
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        <ToastContext value={toastStore}>
+          <OverlayHost toastEdge="bottom">{children}</OverlayHost>
+        </ToastContext>
+      </SafeAreaInsetsContext>
+    ),
+  });
+  return toastStore;
+}
+
+test('does not present a modal while its sibling is being dismissed', () => {
+  renderInHost(createSheet('First'));
+
+  screen.rerender(createSheet('Second'));
+
+  expect(screen.queryByText('Second')).toBeNull();
+});
+
+test('presents a modal after its sibling has been dismissed', () => {
+  renderInHost(createSheet('First'));
+
+  screen.rerender(createSheet('Second'));
+  act(() => jest.advanceTimersByTime(MODAL_DISMISS_DURATION_MS));
+
+  expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+test('renders a toast only inside the open modal', () => {
+  const toastStore = renderInHost(createSheet('First'));
+
+  act(() => toastStore.showToast({ tone: 'danger', title: 'Failure' }));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Failure')).toBe(
+    screen.getByText('Failure'),
+  );
+});
