@@ -12,6 +12,8 @@ const ESM_PACKAGE_PREFIXES = [
 ];
 
 const baseProject = {
+  // Response bodies are read in microtasks, which a fake clock would defer until time advances.
+  fakeTimers: { doNotFake: ['queueMicrotask'] },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
 };
