@@ -28,7 +28,8 @@ export async function advanceTime(durationMs) {
 
 /** Presses `element`, then advances the time that a modal needs to replace another. */
 export async function pressElement(element) {
-  await act(async () => fireEvent.press(element));
+  // fireEvent returns the handler's promise, which may settle only after act has returned.
+  await act(async () => void fireEvent.press(element));
   await advanceTime(MODAL_DISMISS_DURATION_MS);
 }
 
