@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +22,8 @@ type SheetProps = {
   footer?: ReactNode;
   /** Takes the full height and leaves scrolling to `children`, for a virtualised list. */
   isFullHeight?: boolean;
+  /** Ignores the close button, the scrim and Android's back button. */
+  isCloseDisabled?: boolean;
 };
 
 export function Sheet({
@@ -30,9 +33,20 @@ export function Sheet({
   children,
   footer,
   isFullHeight = false,
+  isCloseDisabled = false,
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function closeSheet(): void {
+    if (!isCloseDisabled) onClose();
+  }
+
+  // The keyboard shortens the sheet, and a sheet's text field is at the end of its content.
+  function scrollToTextField(): void {
+    if (KeyboardController.isVisible()) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
 
   const header = (
     <View style={styles.header}>
@@ -42,12 +56,18 @@ export function Sheet({
         </Text>
         {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
       </View>
-      <IconButton icon={X} label="Close" color="textMuted" onPress={onClose} />
+      <IconButton
+        icon={X}
+        label="Close"
+        color="textMuted"
+        isDisabled={isCloseDisabled}
+        onPress={onClose}
+      />
     </View>
   );
 
   return (
-    <ModalFrame justifyContent="flex-end" onClose={onClose}>
+    <ModalFrame justifyContent="flex-end" onClose={closeSheet}>
       <Animated.View
         entering={ENTERING_ANIMATION}
         style={[
@@ -63,6 +83,8 @@ export function Sheet({
           </View>
         ) : (
           <ScrollView
+            ref={scrollViewRef}
+            onLayout={scrollToTextField}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}

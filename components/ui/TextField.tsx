@@ -15,10 +15,10 @@ import {
 
 const MULTILINE_HEIGHT = 160;
 
-type InputProps = Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> };
+type InputProps = Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput>; isLarge?: boolean };
 
 /** An input without a frame. Autofill is off because it could save the text to a cloud account. */
-export function Input(props: InputProps): ReactElement {
+export function Input({ isLarge = false, ...props }: InputProps): ReactElement {
   const { colors } = useTheme();
   return (
     <TextInput
@@ -32,7 +32,12 @@ export function Input(props: InputProps): ReactElement {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
-      style={[styles.input, props.multiline && styles.multiline, { color: colors.text }]}
+      style={[
+        styles.input,
+        isLarge && styles.large,
+        props.multiline && styles.multiline,
+        { color: colors.text },
+      ]}
       {...props}
     />
   );
@@ -104,5 +109,6 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILY.regular,
     fontSize: FONT_SIZE.body,
   },
+  large: { fontFamily: FONT_FAMILY.semibold, fontSize: FONT_SIZE.heading },
   multiline: { height: MULTILINE_HEIGHT, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 });
