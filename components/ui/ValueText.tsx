@@ -18,13 +18,15 @@ export function ValueText({
   color,
   align = 'flex-start',
 }: ValueTextProps): ReactElement {
+  // At caption size on the baseline, a degree sign reads as a decimal point.
+  const unitSize = unit === '°' ? size : 'caption';
   return (
     <View style={[styles.row, { justifyContent: align }]}>
       <Text size={size} weight="semibold" color={color} style={styles.value}>
         {value}
       </Text>
       {unit !== '' && (
-        <Text size="caption" color="textMuted">
+        <Text size={unitSize} color="textMuted">
           {unit}
         </Text>
       )}
