@@ -40,6 +40,9 @@ function createScreenProject(platform) {
       ...baseProject.moduleNameMapper,
       // expo-router/testing-library loads this mock, under which the chart does not render.
       '^react-native-reanimated/mock$': 'react-native-reanimated/src/index',
+      // Metro resolves this source too; the worklets plugin does not transform the CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }
