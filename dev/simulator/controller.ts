@@ -1,5 +1,5 @@
 import { NO_FAULTS, type Faults } from '@/dev/simulator/faults';
-import { buildMenu, type SimulatorMenu } from '@/dev/simulator/menu/buildMenu';
+import { buildSimulatorMenu, type SimulatorMenu } from '@/dev/simulator/menu/simulatorMenu';
 import { SCENARIOS, type Scenario, type ScenarioName } from '@/dev/simulator/model/scenarios';
 import { createTurbineModel } from '@/dev/simulator/model/turbineModel';
 import { createRandom } from '@/dev/simulator/random';
@@ -46,7 +46,7 @@ function createParameters(menu: SimulatorMenu, scenario: Scenario): Map<string, 
 export function createController(options: ControllerOptions): Controller {
   const scenario = SCENARIOS[options.scenario];
   const random = createRandom(options.seed);
-  const menu = buildMenu(options.extraItemCount);
+  const menu = buildSimulatorMenu(options.extraItemCount);
   const parameters = createParameters(menu, scenario);
   const turbine = options.recording
     ? createReplay(options.recording)

@@ -1,5 +1,5 @@
 import type { Faults } from '@/dev/simulator/faults';
-import type { SimulatorMenu } from '@/dev/simulator/menu/buildMenu';
+import type { SimulatorMenu } from '@/dev/simulator/menu/simulatorMenu';
 import type { Runtime } from '@/dev/simulator/runtime';
 import type { VariableSample, VariableValue } from '@/utils/variables/variable';
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { applyWrite } from '@/dev/simulator/applyWrite';
 import type { Controller } from '@/dev/simulator/controller';
+import { getMenuResponseBody } from '@/dev/simulator/menu/simulatorMenu';
 import { parseJsonBody } from '@/dev/simulator/routes/parseJsonBody';
 import { TEST_LOGINS } from '@/dev/testLogins';
 import type { AccessLevel, Credentials } from '@/utils/controller/controllerClient';
@@ -66,16 +67,7 @@ export function createControllerRoutes(controller: Controller): Hono {
     });
   });
 
-  app.get('/menu', requireToken, (context) => {
-    const definitions = Array.from(menu.itemsById.values(), (item) => item.definition);
-    return context.json({
-      nodes: menu.nodes,
-      variables: definitions.map(({ isWritable, ...fields }) => ({
-        ...fields,
-        writable: isWritable,
-      })),
-    });
-  });
+  app.get('/menu', requireToken, (context) => context.json(getMenuResponseBody(menu)));
 
   app.post('/write', requireToken, async (context) => {
     const write = await parseJsonBody(context.req, writeSchema);

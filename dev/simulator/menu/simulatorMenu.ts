@@ -26,7 +26,7 @@ function defineExtraApplication(itemCount: number): GroupEntry {
   return defineGroup('I/O system', [longLevel, defineGroup('Modules', modules)]);
 }
 
-export function buildMenu(extraItemCount: number): SimulatorMenu {
+export function buildSimulatorMenu(extraItemCount: number): SimulatorMenu {
   const nodes: MenuNode[] = [];
   const itemsById = new Map<string, ItemEntry>();
 
@@ -46,4 +46,12 @@ export function buildMenu(extraItemCount: number): SimulatorMenu {
   for (const application of APPLICATIONS) addEntry(application, null);
   if (extraItemCount > 0) addEntry(defineExtraApplication(extraItemCount), null);
   return { nodes, itemsById };
+}
+
+export function getMenuResponseBody({ nodes, itemsById }: SimulatorMenu): object {
+  const variables = Array.from(itemsById.values(), ({ definition }) => {
+    const { isWritable, ...fields } = definition;
+    return { ...fields, writable: isWritable };
+  });
+  return { nodes, variables };
 }
