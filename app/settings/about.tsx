@@ -3,7 +3,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 
 import { AppIdentity } from '@/components/settings/AppIdentity';
-import { IconTile } from '@/components/settings/IconTile';
+import { StatementRow } from '@/components/settings/StatementRow';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
@@ -21,16 +21,16 @@ export default function AboutScreen(): ReactElement {
 
         <SectionHeader title="How it works" />
         <Card>
-          <ListRow
-            leading={<IconTile icon={CloudOff} />}
+          <StatementRow
+            icon={CloudOff}
             title="No internet needed"
-            subtitle="The phone talks straight to the controller."
+            explanation="The phone talks straight to the controller."
           />
           <Divider />
-          <ListRow
-            leading={<IconTile icon={UserCheck} />}
+          <StatementRow
+            icon={UserCheck}
             title="The controller decides"
-            subtitle="Its menus, its limits and your access rights come from it, not from the app."
+            explanation="Its menus, its limits and your access rights come from it, not from the app."
           />
         </Card>
 

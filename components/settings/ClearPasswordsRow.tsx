@@ -1,18 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
+import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { useSettingsChange } from '@/hooks/useSettingsChange';
-import { useTheme } from '@/hooks/useTheme';
 import { useToast } from '@/hooks/useToast';
 import { disablePasswordSaving, enablePasswordSaving } from '@/utils/settings/passwordSaving';
 
 export function ClearPasswordsRow(): ReactElement {
   const services = useServices();
-  const { colors } = useTheme();
   const { showToast } = useToast();
   const awaitChange = useSettingsChange();
   const isChecked = !useSettings().shouldSavePasswords;
@@ -50,17 +48,7 @@ export function ClearPasswordsRow(): ReactElement {
             : 'Off. Passwords are saved on this phone.'
         }
         onPress={toggleSetting}
-        trailing={
-          // The whole row is the control, because a switch alone is too small for a gloved thumb.
-          <View aria-hidden style={styles.indicator}>
-            <Switch
-              value={isChecked}
-              trackColor={{ false: colors.textMuted, true: colors.accent }}
-              thumbColor={colors.surfaceMuted}
-              ios_backgroundColor={colors.textMuted}
-            />
-          </View>
-        }
+        trailing={<SwitchIndicator isOn={isChecked} />}
       />
       {step !== 'idle' && (
         <Dialog
@@ -76,7 +64,3 @@ export function ClearPasswordsRow(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
