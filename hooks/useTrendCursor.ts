@@ -8,6 +8,7 @@ export type TrendCursor = {
   /** Null without a cursor. */
   timeMs: number | null;
   moveToFraction(fraction: number): void;
+  /** Without a cursor, `previous` selects the newest sample. */
   moveToSample(direction: 'previous' | 'next'): void;
   clear(): void;
 };
@@ -21,7 +22,7 @@ export function useTrendCursor(frame: TrendFrame): TrendCursor {
     timeMs,
     moveToFraction: (fraction) => setTimeMs(snapCursor(frame, fraction)),
     moveToSample: (direction) =>
-      setTimeMs(stepCursor(frame, timeMs ?? frame.timeRange.endMs, direction)),
+      setTimeMs(stepCursor(frame, timeMs ?? frame.timeRange.endMs + 1, direction)),
     clear: () => setTimeMs(null),
   };
 }

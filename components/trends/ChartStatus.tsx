@@ -2,14 +2,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { TrendCursor } from '@/hooks/useTrendCursor';
-import { SPACING } from '@/utils/theme/tokens';
+import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
 import { formatClockTime } from '@/utils/trends/timeAxis';
+
+/** The cursor time and its padding, at a font scale of 1. */
+const MIN_TEXT_WIDTH = 84;
+const CURSOR_BUTTONS_WIDTH = 3 * TOUCH_SIZE.minimum;
 
 type ChartStatusProps = { cursor: TrendCursor; pausedAtMs: number | null };
 
@@ -31,9 +35,12 @@ function getStatusText(cursorTimeMs: number | null, pausedAtMs: number | null) {
 export function ChartStatus({ cursor, pausedAtMs }: ChartStatusProps): ReactElement {
   const { title, detail } = getStatusText(cursor.timeMs, pausedAtMs);
   const isPaused = pausedAtMs !== null;
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const hasRoomForStepButtons = width >= MIN_TEXT_WIDTH * fontScale + CURSOR_BUTTONS_WIDTH;
 
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View accessible style={styles.text}>
         <Text
           weight="semibold"
@@ -52,14 +59,7 @@ export function ChartStatus({ cursor, pausedAtMs }: ChartStatusProps): ReactElem
           {detail}
         </Text>
       </View>
-      {cursor.timeMs === null ? (
-        <IconButton
-          icon={Crosshair}
-          label="Show cursor"
-          color="textMuted"
-          onPress={() => cursor.moveToSample('previous')}
-        />
-      ) : (
+      {cursor.timeMs !== null && hasRoomForStepButtons && (
         <>
           <IconButton
             icon={ChevronLeft}
@@ -71,8 +71,17 @@ export function ChartStatus({ cursor, pausedAtMs }: ChartStatusProps): ReactElem
             label="Next sample"
             onPress={() => cursor.moveToSample('next')}
           />
-          <IconButton icon={X} label="Hide cursor" onPress={cursor.clear} />
         </>
+      )}
+      {cursor.timeMs === null ? (
+        <IconButton
+          icon={Crosshair}
+          label="Show cursor"
+          color="textMuted"
+          onPress={() => cursor.moveToSample('previous')}
+        />
+      ) : (
+        <IconButton icon={X} label="Hide cursor" onPress={cursor.clear} />
       )}
     </View>
   );

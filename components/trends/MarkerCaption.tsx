@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { FONT_SIZE, SPACING } from '@/utils/theme/tokens';
-import { formatClockTime } from '@/utils/trends/timeAxis';
 import { findNearestMarker, formatMarker, type WriteMarker } from '@/utils/trends/writeMarker';
 
 type MarkerCaptionProps = { markers: WriteMarker[]; timeMs: number };
@@ -15,16 +14,18 @@ export function MarkerCaption({ markers, timeMs }: MarkerCaptionProps): ReactEle
   const marker = findNearestMarker(markers, timeMs);
   if (!marker) return null;
 
-  const position = markers.length > 1 ? ` · ${markers.indexOf(marker) + 1}/${markers.length}` : '';
   return (
     <View accessible style={styles.row}>
       <Icon icon={Pencil} size={FONT_SIZE.caption} color="warning" />
       <Text size="caption" weight="medium" color="warning" style={styles.description}>
         {formatMarker(marker)}
       </Text>
-      <Text size="caption" color="textMuted">
-        {formatClockTime(marker.timeMs) + position}
-      </Text>
+      {markers.length > 1 && (
+        <Text
+          size="caption"
+          color="textMuted"
+        >{`${markers.indexOf(marker) + 1} of ${markers.length}`}</Text>
+      )}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { CartesianChart } from 'victory-native';
 
 import { SeriesLine } from '@/components/trends/SeriesLine';
 import { SPACING, type Theme } from '@/utils/theme/tokens';
-import type { ChartLayout } from '@/utils/trends/chartLayout';
+import { getVisibleTicks, type ChartLayout } from '@/utils/trends/chartLayout';
 import { getSeriesColor } from '@/utils/trends/seriesColor';
 import { getTimeFraction } from '@/utils/trends/timeAxis';
 import type { Subplot, TrendFrame } from '@/utils/trends/trendFrame';
@@ -51,7 +51,7 @@ export const SubplotCanvas = memo(function SubplotCanvas({
       yAxis={[
         {
           domain: [0, 1],
-          tickValues: axis.ticks.map(({ fraction }) => fraction),
+          tickValues: getVisibleTicks(layout, subplot).map(({ fraction }) => fraction),
           tickCount: axis.ticks.length,
           lineColor: theme.colors.surfaceMuted,
           lineWidth: 1,

@@ -33,6 +33,9 @@ export function TrendSubplot({
 
   return (
     <View style={hasSideLegend && styles.sideBySide}>
+      {hasSideLegend && (
+        <View style={[styles.divider, { backgroundColor: theme.colors.background }]} />
+      )}
       <View style={hasSideLegend && [styles.sideLegend, { width: sideLegendWidth }]}>
         {subplot.lines.map(({ series }) => (
           <LegendRow
@@ -69,6 +72,7 @@ export function TrendSubplot({
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse', alignItems: 'center' },
+  divider: { position: 'absolute', top: -1, left: -SPACING.md, right: -SPACING.md, height: 2 },
   sideLegend: { paddingLeft: SPACING.lg },
   // CartesianChart mounts a gesture root of its own, which must not receive the cursor's touches.
   plot: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },

@@ -19,6 +19,7 @@ const WINDOW_OPTIONS = WINDOW_OPTIONS_MINUTES.map((value) => ({ value, label: `$
 // Widths at a font scale of 1.
 const WINDOW_SELECTOR_WIDTH = 210;
 const MIN_WIDTH_FOR_PAUSE_LABEL = 360;
+const MIN_WIDTH_FOR_VARIABLES_LABEL = 240;
 
 const SECONDARY_COLORS = { color: 'accent', backgroundColor: 'accentSurface' } as const;
 const PRIMARY_COLORS = { color: 'onAccent', backgroundColor: 'accent' } as const;
@@ -37,9 +38,10 @@ export function TrendView({ onChooseVariables }: TrendViewProps): ReactElement {
   const pauseAction = isPaused
     ? { icon: Play, label: 'Resume', onPress: trendStore.resumeChart }
     : { icon: Pause, label: 'Pause', onPress: trendStore.pauseChart };
+  const countText = `${seriesCount} of ${MAX_SERIES_COUNT}`;
   const chooseAction = {
     icon: ListPlus,
-    label: `Variables · ${seriesCount} of ${MAX_SERIES_COUNT}`,
+    label: `Variables · ${countText}`,
     onPress: onChooseVariables,
   };
   const windowSelector = (
@@ -85,7 +87,15 @@ export function TrendView({ onChooseVariables }: TrendViewProps): ReactElement {
       {!isLandscape && (
         <View style={styles.row}>
           <View style={styles.filling}>
-            <Button {...chooseAction} variant="secondary" isCompact />
+            <Button
+              {...chooseAction}
+              label={
+                width / fontScale < MIN_WIDTH_FOR_VARIABLES_LABEL ? countText : chooseAction.label
+              }
+              aria-label={chooseAction.label}
+              variant="secondary"
+              isCompact
+            />
           </View>
           {shareButton}
         </View>
@@ -98,7 +108,7 @@ const styles = StyleSheet.create({
   view: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   landscapeView: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  landscapeControls: { maxWidth: '60%', gap: SPACING.xs, padding: SPACING.xs },
+  landscapeControls: { maxWidth: '66%', gap: SPACING.xs, padding: SPACING.xs },
   filling: { flex: 1 },
   shrinking: { flexShrink: 1 },
 });

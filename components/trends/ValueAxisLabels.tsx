@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/utils/theme/tokens';
-import { getPlotY, type ChartLayout } from '@/utils/trends/chartLayout';
+import { getPlotY, getVisibleTicks, type ChartLayout } from '@/utils/trends/chartLayout';
 import type { Subplot } from '@/utils/trends/trendFrame';
-import { selectTicks } from '@/utils/trends/valueAxis';
 
 type ValueAxisLabelsProps = { subplot: Subplot; layout: ChartLayout };
 
@@ -15,11 +14,10 @@ export const ValueAxisLabels = memo(function ValueAxisLabels({
   layout,
 }: ValueAxisLabelsProps): ReactElement {
   const { labelHeight, plotLeft, plotWidth } = layout;
-  const ticks = selectTicks(subplot.axis, Math.floor(layout.getPlotHeight(subplot) / labelHeight));
 
   return (
     <>
-      {ticks.map(({ fraction, label }) => {
+      {getVisibleTicks(layout, subplot).map(({ fraction, label }) => {
         const y = getPlotY(layout, subplot, fraction);
         const placement = subplot.axis.isDiscrete
           ? { top: y - labelHeight, left: plotLeft, width: plotWidth }

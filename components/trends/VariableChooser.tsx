@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { VariableChoiceRow } from '@/components/trends/VariableChoiceRow';
 import { Banner } from '@/components/ui/Banner';
@@ -19,6 +19,7 @@ import { MAX_SERIES_COUNT } from '@/utils/trends/trendStore';
 import { searchVariableChoices } from '@/utils/trends/variableChoices';
 
 export function VariableChooser({ onClose }: { onClose: () => void }): ReactElement {
+  const { width, height } = useWindowDimensions();
   const { menuStore } = useSession();
   const { status: menuStatus } = useMenuState();
   const menu = useMenu();
@@ -39,7 +40,8 @@ export function VariableChooser({ onClose }: { onClose: () => void }): ReactElem
       subtitle={isLimitReached ? `${countText} · Remove one to add another` : countText}
       isFullHeight
       onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
+      // In landscape, the keyboard and a footer together would leave no height for the list.
+      footer={height > width && <Button label="Done" onPress={onClose} />}
     >
       <SearchField
         label="Search panel and menu"

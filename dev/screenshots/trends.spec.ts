@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { openMenuPath, submitDraft } from '@/dev/browser/menuActions';
 import { test, type Preview } from '@/dev/browser/previewTest';
+import { toggleVariables } from '@/dev/browser/trendActions';
 import { captureScreen } from '@/dev/screenshots/captureScreen';
 
 const FIRST_THREE_NAMES = ['Active power', 'Wind speed', 'Pitch angle'];
@@ -12,22 +14,10 @@ const OTHER_FIVE_NAMES = [
   'Automatic yaw',
 ];
 
-async function toggleVariables(page: Page, preview: Preview, names: string[]): Promise<void> {
-  await preview.getButton(/^(Choose variables|Variables ·)/).click();
-  for (const name of names) {
-    await page.getByLabel('Search panel and menu').fill(name);
-    await page.getByRole('checkbox', { name: new RegExp(`^${name},`) }).click();
-  }
-  await preview.getButton('Done').click();
-}
-
 async function writePowerLimit(page: Page, preview: Preview, value: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Menu' }).click();
-  for (const name of [/^Turbine control,/, /^Power,/, /^Active power limit,/]) {
-    await preview.getButton(name).click();
-  }
-  await page.getByLabel('New value', { exact: true }).fill(value);
-  await preview.getButton('Write').click();
+  await openMenuPath(page, ['Turbine control', 'Power']);
+  await preview.getButton(/^Active power limit, \d/).click();
+  await submitDraft(page, value);
   await preview.getButton('Confirm').click();
   await page.getByRole('tab', { name: 'Trends' }).click();
 }
@@ -40,7 +30,7 @@ test.beforeEach(async ({ page, preview }) => {
 
 test('empty state and variable chooser', async ({ page, preview }) => {
   await captureScreen(page, 'trends-empty');
-  await toggleVariables(page, preview, FIRST_THREE_NAMES);
+  await toggleVariables(page, FIRST_THREE_NAMES);
   await preview.getButton(/^Variables ·/).click();
   await captureScreen(page, 'trends-chooser');
   await page.getByLabel('Search panel and menu').fill('temperature');
@@ -51,7 +41,7 @@ test('empty state and variable chooser', async ({ page, preview }) => {
 
 test('chart with 8, 3 and 1 variables', async ({ page, preview }) => {
   const simulator = preview.getSimulator();
-  await toggleVariables(page, preview, [...FIRST_THREE_NAMES, ...OTHER_FIVE_NAMES]);
+  await toggleVariables(page, [...FIRST_THREE_NAMES, ...OTHER_FIVE_NAMES]);
   await page.waitForTimeout(25_000);
   simulator.setFaults({ badQualityVariableIds: ['WMET.HorWdSpd'] });
   await page.waitForTimeout(4000);
@@ -61,13 +51,13 @@ test('chart with 8, 3 and 1 variables', async ({ page, preview }) => {
   await page.waitForTimeout(20_000);
   await captureScreen(page, 'trends-8-variables');
 
-  await toggleVariables(page, preview, OTHER_FIVE_NAMES);
+  await toggleVariables(page, OTHER_FIVE_NAMES);
   await captureScreen(page, 'trends-3-variables');
   await page.getByTestId('trend-viewport').click();
   await captureScreen(page, 'trends-cursor');
   await preview.getButton('Hide cursor').click();
 
-  await toggleVariables(page, preview, FIRST_THREE_NAMES.slice(1));
+  await toggleVariables(page, FIRST_THREE_NAMES.slice(1));
   await captureScreen(page, 'trends-1-variable');
   await preview.getButton('Pause').click();
   await captureScreen(page, 'trends-paused');

@@ -1,17 +1,20 @@
 import { FONT_SIZE, MAX_FONT_SCALE, SPACING } from '@/utils/theme/tokens';
 import type { Subplot } from '@/utils/trends/trendFrame';
+import { selectTicks, type AxisTick } from '@/utils/trends/valueAxis';
 
-const MAX_UNSCROLLED_SUBPLOT_COUNT = 4;
+const MIN_VISIBLE_SUBPLOT_COUNT = 4;
 const MIN_AXIS_LABEL_LENGTH = 4;
 const MAX_AXIS_WIDTH_FRACTION = 0.35;
-const SIDE_LEGEND_WIDTH_FRACTION = 0.3;
+const MAX_SIDE_LEGEND_WIDTH_FRACTION = 0.4;
 
 // Sizes at a font scale of 1.
 const DIGIT_WIDTH = 0.6 * FONT_SIZE.caption;
 const LABEL_HEIGHT = 17;
 const LEGEND_ROW_HEIGHT = 22;
+const SIDE_LEGEND_WIDTH = 216;
 const MIN_PLOT_HEIGHT = 2 * LABEL_HEIGHT;
 const MIN_SCROLLED_PLOT_HEIGHT = 3 * LABEL_HEIGHT;
+const PREFERRED_SUBPLOT_HEIGHT = 120;
 
 /** The area that the subplots share, without the time axis. */
 export type ChartViewport = {
@@ -51,9 +54,12 @@ export function createChartLayout(subplots: Subplot[], viewport: ChartViewport):
     .map(({ label }) => label.length);
   const labelWidth = Math.max(MIN_AXIS_LABEL_LENGTH, ...labelLengths) * digitWidth;
   const plotLeft = Math.ceil(Math.min(labelWidth + SPACING.sm, width * MAX_AXIS_WIDTH_FRACTION));
-  const sideLegendWidth = hasSideLegend ? Math.round(width * SIDE_LEGEND_WIDTH_FRACTION) : 0;
+  const sideLegendWidth = hasSideLegend
+    ? Math.floor(Math.min(SIDE_LEGEND_WIDTH * fontScale, width * MAX_SIDE_LEGEND_WIDTH_FRACTION))
+    : 0;
 
-  const visibleSubplots = subplots.slice(0, MAX_UNSCROLLED_SUBPLOT_COUNT);
+  const fittingCount = Math.floor(height / (PREFERRED_SUBPLOT_HEIGHT * fontScale));
+  const visibleSubplots = subplots.slice(0, Math.max(MIN_VISIBLE_SUBPLOT_COUNT, fittingCount));
   const isScrolled = subplots.length > visibleSubplots.length;
   // The first legend row of the next subplot stays in view, as the sign that the chart scrolls.
   const legendRowCount = visibleSubplots.flatMap(({ lines }) => lines).length + Number(isScrolled);
@@ -78,4 +84,15 @@ export function createChartLayout(subplots: Subplot[], viewport: ChartViewport):
 export function getPlotY(layout: ChartLayout, subplot: Subplot, fraction: number): number {
   const axisHeight = layout.getPlotHeight(subplot) - layout.labelHeight;
   return layout.labelHeight / 2 + (1 - fraction) * axisHeight;
+}
+
+/** The ticks that get a grid line and a label. */
+export function getVisibleTicks(layout: ChartLayout, subplot: Subplot): AxisTick[] {
+  const { labelHeight } = layout;
+  const plotHeight = layout.getPlotHeight(subplot);
+  // A word sits above its grid line, so the inset below the lowest line holds no label.
+  const maxCount = subplot.axis.isDiscrete
+    ? (plotHeight - labelHeight / 2) / labelHeight
+    : plotHeight / (labelHeight + SPACING.xs);
+  return selectTicks(subplot.axis, Math.floor(maxCount));
 }

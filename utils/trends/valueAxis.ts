@@ -3,8 +3,7 @@ import { formatValue, getFractionDigits } from '@/utils/variables/formatValue';
 import type { VariableDefinition } from '@/utils/variables/variable';
 
 const MAX_INTERVAL_COUNT = 6;
-const STEP_FACTORS = [1, 2, 5, 10];
-const FALLBACK_STEP_FACTOR = 20;
+const STEP_FACTORS = [1, 2, 3, 4, 5, 10, 20, 30, 40, 50];
 const COMPASS_STEP_DEGREES = 90;
 // A smaller step relative to the values would be lost to floating-point rounding.
 const MIN_RELATIVE_STEP = 1e-9;
@@ -55,11 +54,10 @@ function createDiscreteAxis(definition: VariableDefinition, values: number[]): V
 
 function createContinuousAxis(group: UnitGroup, min: number, max: number): ValueAxis {
   const step = chooseStep(group, min, max);
-  let firstMultiple = Math.floor(min / step);
-  let intervalCount = countIntervals(min, max, step);
+  const intervalCount = countIntervals(min, max, step);
   // A constant series is centred, except at 0, where that would suggest negative values.
-  if (intervalCount === 0 && min !== 0) firstMultiple -= 1;
-  intervalCount = Math.max(2, intervalCount + (intervalCount % 2));
+  const isCentered = min === max && min !== 0;
+  const firstMultiple = isCentered ? Math.round(min / step) - 1 : Math.floor(min / step);
 
   const tickDefinition: VariableDefinition = { ...group.definition, type: 'float', step };
   const ticks = Array.from({ length: intervalCount + 1 }, (_, index) => ({
@@ -87,12 +85,15 @@ function chooseStep(group: UnitGroup, min: number, max: number): number {
     Math.abs(max) * MIN_RELATIVE_STEP,
   );
   const magnitude = Number(`1e${Math.floor(Math.log10(minStep))}`);
-  const factor = STEP_FACTORS.find(
-    (candidate) => countIntervals(min, max, candidate * magnitude) <= MAX_INTERVAL_COUNT,
-  );
-  return (factor ?? FALLBACK_STEP_FACTOR) * magnitude;
+  const getAxisSpan = (step: number) => step * countIntervals(min, max, step);
+  const [tightestStep = minStep] = STEP_FACTORS.map((factor) => factor * magnitude)
+    .filter((step) => countIntervals(min, max, step) <= MAX_INTERVAL_COUNT)
+    .sort((first, second) => getAxisSpan(first) - getAxisSpan(second) || first - second);
+  return tightestStep;
 }
 
+/** Always even, so that a low plot can label just the ends and the middle. */
 function countIntervals(min: number, max: number, step: number): number {
-  return Math.ceil(max / step) - Math.floor(min / step);
+  const intervalCount = Math.ceil(max / step) - Math.floor(min / step);
+  return Math.max(2, intervalCount + (intervalCount % 2));
 }
