@@ -47,7 +47,13 @@ export function AddressFields({ index }: { index: number }): ReactElement {
         />
       }
       secondField={
-        <TextField label="Port" keyboardType="number-pad" selectTextOnFocus {...port.inputProps} />
+        <TextField
+          label="Port"
+          keyboardType="number-pad"
+          selectTextOnFocus
+          {...port.inputProps}
+          onFocus={showCanonicalAddress}
+        />
       }
     />
   );

@@ -35,8 +35,8 @@ export function ConnectionTest({ fields, label, route }: ConnectionTestProps): R
           title={ACCESS_LEVEL_TEXTS[state.accessLevel]}
           message={
             state.serialNumber === null
-              ? 'The controller accepted the login.'
-              : `The controller accepted the login. Serial ${state.serialNumber}.`
+              ? 'Login accepted'
+              : `Login accepted · Serial ${state.serialNumber}`
           }
         />
       )}

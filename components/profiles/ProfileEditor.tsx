@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
+import { useToast } from '@/hooks/useToast';
 import type { ProfileUpdate } from '@/utils/profiles/profile';
 import { createProfileFormSchema, type ProfileFormValues } from '@/utils/profiles/profileForm';
 import { getSaveErrorAdvice } from '@/utils/profiles/saveError';
@@ -34,6 +35,7 @@ export function ProfileEditor({
   const router = useRouter();
   const { profileStore } = useServices();
   const { shouldSavePasswords } = useSettings();
+  const { showToast } = useToast();
   // Built once: after a save, the new profile's own name would count as taken.
   const [schema] = useState(() => {
     const otherProfiles = profileStore.getValue().profiles.filter(({ id }) => id !== profileId);
@@ -59,6 +61,7 @@ export function ProfileEditor({
     Keyboard.dismiss();
     try {
       await onSave(update);
+      showToast({ tone: 'success', title: `Saved “${update.name}”` });
       setIsSaved(true);
     } catch (error) {
       setSaveErrorAdvice(getSaveErrorAdvice(error));
@@ -87,7 +90,21 @@ export function ProfileEditor({
           </>
         }
       >
-        <ScreenHeader title={profileId === null ? 'New profile' : 'Edit profile'} />
+        {profileId === null ? (
+          <ScreenHeader
+            title="New profile"
+            trailing={
+              <Button
+                label="Import"
+                variant="text"
+                isCompact
+                onPress={() => router.replace('/profiles/import')}
+              />
+            }
+          />
+        ) : (
+          <ScreenHeader title="Edit profile" />
+        )}
         <ProfileFields ref={fieldsRef} />
       </Screen>
       <DirtyFormGuard isSaved={isSaved} />

@@ -25,7 +25,8 @@ type TargetCardProps = {
 /** Subscribes to its own target only, so that a keystroke renders no other card. */
 export function TargetCard({ index, isExpanded, onToggle, menu }: TargetCardProps): ReactElement {
   const { control } = useProfileForm();
-  const target = useWatch({ control, name: `targets.${index}` });
+  // Names match by prefix, so targets.10 notifies targets.1. With compute, equal values are skipped.
+  const target = useWatch({ control, name: `targets.${index}`, compute: (values) => values });
   const { errors } = useFormState({
     control,
     name: TARGET_FIELD_NAMES.map((name) => `targets.${index}.${name}` as const),

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { test } from '@/dev/browser/previewTest';
 import { swipeLeft } from '@/dev/browser/swipeLeft';
 import { captureScreen } from '@/dev/screenshots/captureScreen';
+import { TEST_LOGINS } from '@/dev/testLogins';
 import type { Profile } from '@/utils/profiles/profile';
 
 const HOUR_MS = 3_600_000;
@@ -100,6 +101,8 @@ test('connection test and target actions', async ({ page, preview }) => {
   await captureScreen(page, 'profiles-editor-collapsed');
 
   await preview.getButton(/^WTG 02/).click();
+  await captureScreen(page, 'profiles-editor-expanded');
+
   await preview.getButton('Test connection').click();
   await page.getByText('Read-write access').waitFor();
   await captureScreen(page, 'profiles-editor-test-passed');
@@ -116,6 +119,10 @@ test('connection test and target actions', async ({ page, preview }) => {
 
   await preview.getButton('Set login for all targets').click();
   await captureScreen(page, 'profiles-editor-all-logins');
+
+  await page.getByLabel('Password', { exact: true }).last().fill(TEST_LOGINS.readwrite.password);
+  await preview.getButton('Apply to 6 targets').click();
+  await captureScreen(page, 'profiles-editor-all-logins-applied');
 });
 
 test('16 targets with the longest names', async ({ page, preview }) => {

@@ -76,7 +76,8 @@ export function createProfileStore({
         password === '' || isPasswordSavingDisabled() ? null : batch.addPassword(password),
       async commitProfiles(profiles) {
         assertUniqueNames(profiles);
-        assertDocumentSize(profiles);
+        const isDeletion = profiles.length < getProfiles().length;
+        if (!isDeletion) assertDocumentSize(profiles);
         try {
           await batch.writePasswords();
           // The commit point: before this write, no target refers to a new password.

@@ -28,6 +28,10 @@ describe('createBlankTarget', () => {
     });
   });
 
+  test('takes a port that is still part of the previous host text', () => {
+    expect(createBlankTarget({ ...SOURCE, host: '10.20.0.17:81' }).port).toBe('81');
+  });
+
   test('requires a password when that of the previous target is unreadable', () => {
     const previousTarget = { ...SOURCE, password: '', passwordStatus: 'unreadable' };
 

@@ -2,6 +2,7 @@ import { parseHost } from '@/utils/hosts/parseHost';
 import { createCopyName, getNameKey } from '@/utils/profiles/names';
 import { DEFAULT_PORT, MAX_NAME_LENGTH } from '@/utils/profiles/profile';
 import type { TargetFormValues } from '@/utils/profiles/profileForm';
+import { getPortText } from '@/utils/profiles/targetText';
 
 /** At most 9 digits, so that the incremented number is exact. */
 const LAST_NUMBER = /\d{1,9}(?=\D*$)/;
@@ -12,7 +13,7 @@ export function createBlankTarget(previousTarget?: TargetFormValues): TargetForm
     targetId: null,
     label: '',
     host: '',
-    port: previousTarget?.port ?? String(DEFAULT_PORT),
+    port: previousTarget ? getPortText(previousTarget) : String(DEFAULT_PORT),
     login: previousTarget?.login ?? '',
     password: previousTarget?.password ?? '',
     passwordStatus: 'required',

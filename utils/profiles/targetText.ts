@@ -7,10 +7,17 @@ export function formatTargetTitle(label: string, index: number): string {
   return label.trim() || `Target ${index + 1}`;
 }
 
-/** Shows the address that Save would store, which can differ from the typed text. */
-export function formatTargetSummary({ host, port, route }: TargetFormValues): string {
+/** The host text still contains a typed port if its card was collapsed before the field's blur. */
+export function getPortText({ host, port }: TargetFormValues): string {
   const result = parseHost(host);
-  if (!result.isValid) return ROUTE_LABELS[route];
-  const portNumber = result.port ?? parsePort(port.trim()) ?? DEFAULT_PORT;
-  return `${formatAddress({ host: result.host, port: portNumber })} · ${ROUTE_LABELS[route]}`;
+  return result.isValid && result.port !== null ? String(result.port) : port.trim();
+}
+
+/** Shows the address that Save would store, which can differ from the typed text. */
+export function formatTargetSummary(target: TargetFormValues): string {
+  const routeLabel = ROUTE_LABELS[target.route];
+  const result = parseHost(target.host);
+  if (!result.isValid) return routeLabel;
+  const port = parsePort(getPortText(target)) ?? DEFAULT_PORT;
+  return `${formatAddress({ host: result.host, port })} · ${routeLabel}`;
 }

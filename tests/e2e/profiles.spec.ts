@@ -1,0 +1,81 @@
+import { expect } from '@playwright/test';
+
+import { test } from '@/dev/browser/previewTest';
+import { swipeLeft } from '@/dev/browser/swipeLeft';
+
+function createStoredProfiles(profileCount) {
+  const createdAt = new Date().toISOString();
+  const profiles = Array.from({ length: profileCount }, (_, profileIndex) => ({
+    id: `profile-${profileIndex}`,
+    name: `Park ${profileIndex + 1}`,
+    createdAt,
+    updatedAt: createdAt,
+    lastConnectedAt: null,
+    targets: Array.from({ length: 16 }, (_, targetIndex) => ({
+      id: `target-${profileIndex}-${targetIndex}`,
+      label: `WTG ${targetIndex + 1}`,
+      host: `127.0.${profileIndex}.${targetIndex + 1}`,
+      port: 80,
+      route: 'park',
+      login: 'service',
+      passwordRef: null,
+    })),
+  }));
+  const storedEntries = { 'uptower.profiles': JSON.stringify({ schemaVersion: 1, profiles }) };
+  return { hasDemoProfile: false, storedEntries };
+}
+
+test('a swipe reveals an action that applies to the swiped profile', async ({ page, preview }) => {
+  await preview.openApp(createStoredProfiles(2));
+
+  await swipeLeft(preview.getButton(/^Park 2/));
+  await preview.getButton('Duplicate').click();
+
+  await expect(page.getByText('Park 2 copy', { exact: true })).toBeVisible();
+});
+
+test('swiping a second row closes the first', async ({ page, preview }) => {
+  await preview.openApp(createStoredProfiles(2));
+  await swipeLeft(preview.getButton(/^Park 1/));
+  await expect(page.getByText('Park 1')).not.toBeInViewport({ ratio: 0.5 });
+
+  await swipeLeft(preview.getButton(/^Park 2/));
+
+  await expect(page.getByText('Park 1')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Park 2')).not.toBeInViewport({ ratio: 0.5 });
+});
+
+test('the list scrolls to the last of 200 profiles', async ({ page, preview }) => {
+  await preview.openApp(createStoredProfiles(200));
+  await page.getByText('Park 3', { exact: true }).hover();
+
+  // The content height is an estimate until the last rows are measured.
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText('Park 200')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+});
+
+test('Save scrolls to the first error and focuses its field', async ({ page, preview }) => {
+  const hostField = page.getByLabel('Host', { exact: true });
+  await preview.openApp({ ...createStoredProfiles(1), path: '/profiles/profile-0/edit' });
+  await preview.getButton(/^WTG 15/).click();
+  await hostField.fill('');
+  await preview.getButton(/^WTG 2/).click();
+
+  await preview.getButton('Save').click();
+
+  await expect(page.getByText('Enter an IP address or a hostname.')).toBeInViewport();
+  await expect(hostField).toBeFocused();
+});
+
+test('the return key moves through the fields in screen order', async ({ page, preview }) => {
+  await preview.openApp({ path: '/profiles/new' });
+  await page.getByLabel('Profile name').focus();
+
+  for (const label of ['Label', 'Host', 'Port', 'Login', 'Password']) {
+    await page.keyboard.press('Enter');
+
+    await expect(page.getByLabel(label, { exact: true })).toBeFocused();
+  }
+});
