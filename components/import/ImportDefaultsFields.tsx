@@ -46,7 +46,7 @@ export function ImportDefaultsFields(props: ImportDefaultsFieldsProps): ReactEle
   if (!Object.values(missingFields).includes(true)) return null;
   return (
     <>
-      <SectionHeader title="For targets that lack their own" />
+      <SectionHeader title="Missing from the list" />
       <Card isPadded>
         {missingFields.profileName && (
           <TextField label="Profile name" autoCapitalize="words" {...profileNameProps} />

@@ -1,6 +1,7 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { ImportDefaultsFields } from '@/components/import/ImportDefaultsFields';
@@ -14,9 +15,11 @@ import { useImportForm } from '@/hooks/useImportForm';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { getSaveErrorAdvice } from '@/utils/profiles/saveError';
+import { formatCount } from '@/utils/text/formatCount';
 import type { ImportDefaults } from '@/utils/transfer/importDefaults';
-import { formatPlanSize, getImportButtonLabel } from '@/utils/transfer/importText';
+import { getImportButtonLabel } from '@/utils/transfer/importText';
 import type { ParsedImport } from '@/utils/transfer/parseImport';
+import type { PreviewItem } from '@/utils/transfer/previewItems';
 
 const SAVE_ERROR_TITLE = 'Nothing was imported';
 
@@ -40,6 +43,7 @@ export function ImportPreview({
     initialDefaults,
   );
   const { isSubmitting } = form.formState;
+  const listRef = useRef<FlashListRef<PreviewItem>>(null);
   const [saveErrorAdvice, setSaveErrorAdvice] = useState<string | null>(null);
   const [isSaved, setIsSaved] = useState(false);
 
@@ -59,12 +63,16 @@ export function ImportPreview({
     const plan = createPlan(defaults);
     try {
       await profileStore.addProfiles(plan.profiles);
-      showToast({ tone: 'success', title: `Imported ${formatPlanSize(plan)}` });
+      showToast({ tone: 'success', title: `Imported ${formatCount(plan.targetCount, 'target')}` });
       setIsSaved(true);
     } catch (error) {
       setSaveErrorAdvice(getSaveErrorAdvice(error));
       AccessibilityInfo.announceForAccessibility(SAVE_ERROR_TITLE);
     }
+  }
+
+  function scrollToFields(): void {
+    listRef.current?.scrollToTop();
   }
 
   const footer =
@@ -78,7 +86,7 @@ export function ImportPreview({
         <Button
           label={getImportButtonLabel(previewPlan)}
           isBusy={isSubmitting || isSaved}
-          onPress={form.handleSubmit(saveProfiles)}
+          onPress={() => void form.handleSubmit(saveProfiles, scrollToFields)()}
         />
       </>
     );
@@ -86,7 +94,7 @@ export function ImportPreview({
   return (
     <Screen footer={footer}>
       <ScreenHeader title="Import preview" />
-      <PreviewList plan={previewPlan}>
+      <PreviewList ref={listRef} plan={previewPlan}>
         <ImportSummary parsedImport={parsedImport} plan={previewPlan} />
         <ImportDefaultsFields form={form} missingFields={missingFields} />
       </PreviewList>

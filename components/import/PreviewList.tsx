@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PreviewIssueRow } from '@/components/import/PreviewIssueRow';
@@ -44,15 +44,17 @@ function getItemType({ type }: PreviewItem): string {
 }
 
 type PreviewListProps = {
+  ref: Ref<FlashListRef<PreviewItem>>;
   plan: ImportPlan;
   /** Scrolls with the list, above its first row. */
   children: ReactNode;
 };
 
-export function PreviewList({ plan, children }: PreviewListProps): ReactElement {
+export function PreviewList({ ref, plan, children }: PreviewListProps): ReactElement {
   const items = useMemo(() => getPreviewItems(plan), [plan]);
   return (
     <FlashList
+      ref={ref}
       data={items}
       renderItem={renderItem}
       getItemType={getItemType}

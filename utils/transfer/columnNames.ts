@@ -67,7 +67,11 @@ export function getKeyword(text: string): string {
   return normalizeSearchText(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-export type ColumnMatch = {
+const KNOWN_COLUMNS = IMPORT_FIELDS.flatMap((field) =>
+  COLUMN_NAMES[field].map((name) => ({ field, name, keyword: getKeyword(name) })),
+);
+
+type ColumnMatch = {
   columnIndexes: ColumnIndexes;
   /** A name that several columns share, so that its field could be read from either. */
   ambiguousName: string | null;
@@ -79,10 +83,8 @@ export function matchColumns(headerCells: string[]): ColumnMatch {
   const unusedKeywords = new Set(keywords);
   let ambiguousName: string | null = null;
 
-  for (const field of IMPORT_FIELDS) {
-    const name = COLUMN_NAMES[field].find((candidate) => unusedKeywords.has(getKeyword(candidate)));
-    if (name === undefined) continue;
-    const keyword = getKeyword(name);
+  for (const { field, name, keyword } of KNOWN_COLUMNS) {
+    if (columnIndexes[field] !== undefined || !unusedKeywords.has(keyword)) continue;
     unusedKeywords.delete(keyword);
     columnIndexes[field] = keywords.indexOf(keyword);
     if (keywords.lastIndexOf(keyword) !== columnIndexes[field]) ambiguousName = name;

@@ -17,7 +17,7 @@ export type Table = {
   dataRows: CsvRow[];
 };
 
-export type TableResult = { isValid: true; table: Table } | { isValid: false; message: string };
+type TableResult = { isValid: true; table: Table } | { isValid: false; message: string };
 
 function getFilledIndexes({ cells }: CsvRow): number[] {
   return cells.flatMap((cell, index) => (isBlank(cell) ? [] : [index]));
