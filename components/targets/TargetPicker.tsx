@@ -63,7 +63,7 @@ export function TargetPicker({ profile }: { profile: Profile }): ReactElement {
             <ConnectionError
               errorCode={login.errorCode}
               route={target.route}
-              onRetry={loginFlow.retryLogin}
+              onRetry={() => void loginFlow.retryLogin()}
               onEnterPassword={loginFlow.promptForPassword}
               onEditProfile={editProfile}
             />
@@ -83,7 +83,7 @@ export function TargetPicker({ profile }: { profile: Profile }): ReactElement {
               icon={RefreshCw}
               label="Check again"
               color="accent"
-              onPress={refreshResults}
+              onPress={() => void refreshResults()}
             />
             <IconButton icon={Pencil} label="Edit profile" color="accent" onPress={editProfile} />
           </>

@@ -2,7 +2,7 @@ import type { ControllerErrorCode } from '@/utils/controller/controllerClient';
 import { MAX_RESPONSE_SIZE_MB } from '@/utils/controller/httpTransport';
 import type { Route } from '@/utils/profiles/profile';
 
-export type ConnectionErrorText = { title: string; advice: string };
+type ConnectionErrorText = { title: string; advice: string };
 
 const NETWORK_ADVICE: Record<Route, string> = {
   direct: 'Join the Wi-Fi of this turbine, or check the cable to its service port.',

@@ -6,7 +6,7 @@ import type { Services } from '@/utils/services';
 import type { SessionTarget } from '@/utils/session/connection';
 import type { ReadonlyStore } from '@/utils/stores/readonlyStore';
 
-export type LoginFlowState =
+type LoginFlowState =
   | { step: 'idle' }
   | { step: 'confirmingHost' | 'promptingPassword' | 'connecting'; target: SessionTarget }
   | { step: 'failed'; target: SessionTarget; errorCode: ControllerErrorCode };

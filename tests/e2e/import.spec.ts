@@ -1,0 +1,24 @@
+import { expect } from '@playwright/test';
+
+import { test } from '@/dev/browser/previewTest';
+import { TEST_LOGINS } from '@/dev/testLogins';
+
+test('an exported file imports as a profile that connects', async ({ page, preview }) => {
+  await preview.openApp();
+  await preview.getButton('Actions for Demo park').click();
+  const download = page.waitForEvent('download');
+  await preview.getButton(/^Export/).click();
+  const filePath = await (await download).path();
+
+  await preview.getButton('More options').click();
+  await preview.getButton('Import targets').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await preview.getButton('Choose a CSV file').click();
+  await (await fileChooser).setFiles(filePath);
+  await page.getByLabel('Password', { exact: true }).fill(TEST_LOGINS.readwrite.password);
+  await preview.getButton(/^Import \d+ targets$/).click();
+  await preview.getButton(/^Demo park \(2\)/).click();
+  await preview.getButton(/^WTG 01/).click();
+
+  await expect(page.getByText('Connected', { exact: true })).toBeVisible();
+});
