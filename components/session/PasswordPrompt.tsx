@@ -14,18 +14,28 @@ const formSchema = z.object({ password: passwordSchema });
 
 type PasswordPromptProps = {
   target: Pick<Target, 'label' | 'login'>;
+  /** Replaces the note on what a session does with the password. */
+  storageNote?: string;
   /** Never receives an empty password. */
   onSubmit: (password: string) => void;
   onCancel: () => void;
 };
 
-export function PasswordPrompt({ target, onSubmit, onCancel }: PasswordPromptProps): ReactElement {
+export function PasswordPrompt({
+  target,
+  storageNote,
+  onSubmit,
+  onCancel,
+}: PasswordPromptProps): ReactElement {
   const { shouldSavePasswords } = useSettings();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
   const submitForm = handleSubmit(({ password }) => onSubmit(password));
+  const sessionStorageNote = shouldSavePasswords
+    ? 'It is saved on this phone once the controller accepts it.'
+    : 'It is not saved. Uptower forgets it when you disconnect.';
 
   return (
     <Dialog
@@ -51,9 +61,7 @@ export function PasswordPrompt({ target, onSubmit, onCancel }: PasswordPromptPro
         )}
       />
       <Text size="caption" color="textMuted">
-        {shouldSavePasswords
-          ? 'It is saved on this phone once the controller accepts it.'
-          : 'It is not saved. Uptower forgets it when you disconnect.'}
+        {storageNote ?? sessionStorageNote}
       </Text>
     </Dialog>
   );
