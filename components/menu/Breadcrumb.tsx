@@ -1,51 +1,70 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { getAncestors, type MenuGroup } from '@/utils/menu/menu';
+import type { MenuGroup } from '@/utils/menu/menu';
 import { SPACING } from '@/utils/theme/tokens';
 
-type BreadcrumbProps = { group: MenuGroup; onOpenGroup: (group: MenuGroup | null) => void };
+type OpenGroup = (group: MenuGroup | null) => void;
 
-export function Breadcrumb({ group, onOpenGroup }: BreadcrumbProps): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
+type AncestorLinkProps = {
+  ancestor: MenuGroup | null;
+  isCollapsed?: boolean;
+  onOpenGroup: OpenGroup;
+};
+
+function AncestorLink({
+  ancestor,
+  isCollapsed = false,
+  onOpenGroup,
+}: AncestorLinkProps): ReactElement {
+  const name = ancestor?.name ?? 'Menu';
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-    >
-      {[null, ...getAncestors(group)].map((ancestor, depth) => {
-        const name = ancestor?.name ?? 'Menu';
-        return (
-          <Fragment key={depth}>
-            <Touchable
-              aria-label={`Go up to ${name}`}
-              onPress={() => onOpenGroup(ancestor)}
-              style={styles.link}
-            >
-              <Text weight="medium" color="accent">
-                {name}
-              </Text>
-            </Touchable>
-            <Icon icon={ChevronRight} size={16} />
-          </Fragment>
-        );
-      })}
-      <Text role="heading" weight="semibold" style={styles.link}>
+    <>
+      <Touchable
+        aria-label={`Go up to ${name}`}
+        onPress={() => onOpenGroup(ancestor)}
+        style={[styles.link, ancestor && styles.shrinking]}
+      >
+        <Text weight="medium" color="accent" numberOfLines={1} style={styles.linkText}>
+          {isCollapsed ? '…' : name}
+        </Text>
+      </Touchable>
+      <Icon icon={ChevronRight} size={16} />
+    </>
+  );
+}
+
+type BreadcrumbProps = { group: MenuGroup; onOpenGroup: OpenGroup };
+
+/** Fits any depth on one line: the levels between the top level and the parent collapse to "…". */
+export function Breadcrumb({ group, onOpenGroup }: BreadcrumbProps): ReactElement {
+  const { parent } = group;
+  return (
+    <View style={styles.row}>
+      <AncestorLink ancestor={null} onOpenGroup={onOpenGroup} />
+      {parent?.parent && (
+        <AncestorLink ancestor={parent.parent} isCollapsed onOpenGroup={onOpenGroup} />
+      )}
+      {parent && <AncestorLink ancestor={parent} onOpenGroup={onOpenGroup} />}
+      <Text
+        role="heading"
+        weight="semibold"
+        numberOfLines={1}
+        style={[styles.link, styles.shrinking]}
+      >
         {group.name}
       </Text>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   link: { justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  linkText: { textAlign: 'center' },
+  shrinking: { flexShrink: 1 },
 });

@@ -55,7 +55,7 @@ export function MenuBrowser({ menu }: { menu: Menu }): ReactElement {
       )}
       {entries.length > 0 && (
         <MenuList
-          // Each level and each kind of search starts with a new scroll position.
+          // Levels and search results differ in layout, so they share no measured row heights.
           key={JSON.stringify([group?.id, searchScope])}
           entries={entries}
           isTopLevel={group === null && searchScope !== 'allMenus'}

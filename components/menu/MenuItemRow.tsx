@@ -13,8 +13,8 @@ import { useToast } from '@/hooks/useToast';
 import { useVariableReading } from '@/hooks/useVariableReading';
 import type { MenuItem } from '@/utils/menu/menu';
 import { getMenuPath } from '@/utils/menu/searchMenu';
-import { getTileLabel } from '@/utils/panel/getTileLabel';
 import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
+import { describeReading } from '@/utils/variables/describeReading';
 import { isReadOnly } from '@/utils/writes/writePermission';
 import { RESTRICTION_TEXTS } from '@/utils/writes/writeText';
 
@@ -38,8 +38,7 @@ export const MenuItemRow = memo(function MenuItemRow({
   const reading = useVariableReading(definition.id);
   const isLocked = useSessionStatus((status) => isReadOnly(definition, status));
   const path = shouldShowPath ? getMenuPath(item) : '';
-  const readingLabel = getTileLabel({ ...definition, name }, reading, false);
-  const labelParts = [readingLabel, isLocked && 'read-only', path];
+  const labelParts = [name, describeReading(reading, definition), isLocked && 'read-only', path];
 
   function explainLock(): void {
     const restriction = definition.isWritable ? 'readOnlyAccess' : 'readOnlyItem';

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ApplicationCard } from '@/components/menu/ApplicationCard';
@@ -16,6 +16,9 @@ const MIN_CARD_WIDTH = 160;
 const MAX_COLUMN_COUNT = 3;
 /** Rows that only pass through the screen during a fling are not polled. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 50 };
+
+/** Lets a level reopen where it was left. A search result is a new array, so it starts at 0. */
+const scrollOffsetsByEntries = new WeakMap<MenuEntry[], number>();
 
 type MenuListProps = {
   entries: MenuEntry[];
@@ -56,9 +59,11 @@ export function MenuList({
   }, [entries, visibleIndices, isFocused]);
   useVariableSubscription(polledVariableIds);
 
-  useEffect(() => {
-    listRef.current?.scrollToTop();
+  const restoreScrollOffset = useCallback(() => {
+    const offset = scrollOffsetsByEntries.get(entries) ?? 0;
+    listRef.current?.scrollToOffset({ offset, animated: false });
   }, [entries]);
+  useEffect(restoreScrollOffset, [restoreScrollOffset]);
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<MenuEntry>): ReactElement {
     if (isTopLevel && entry.kind === 'group') {
@@ -99,6 +104,10 @@ export function MenuList({
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems }) =>
         setVisibleIndices(viewableItems.flatMap(({ index }) => index ?? []))
+      }
+      onLoad={restoreScrollOffset}
+      onScroll={({ nativeEvent }) =>
+        scrollOffsetsByEntries.set(entries, nativeEvent.contentOffset.y)
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -20,9 +20,10 @@ export function ConfirmationDetails({ step }: { step: ConfirmationStep }): React
   const serialNumber = useSessionStatus((status) => status.serialNumber);
   const isIdentityUnconfirmed = useSessionStatus((status) => status.isIdentityUnconfirmed);
 
-  const turbineDetails = [target.profileName, formatAddress(target)];
-  if (serialNumber !== null) turbineDetails.push(`Serial ${serialNumber}`);
-  const changeNotice = confirmation.hasSeenChange ? VALUE_CHANGED_TEXT : null;
+  const serialText = serialNumber === null ? '' : ` · Serial ${serialNumber}`;
+  const turbineText = `${target.profileName} · ${formatAddress(target)}${serialText}`;
+  const changeNotice =
+    confirmation.hasSeenChange && phase !== 'writing' ? VALUE_CHANGED_TEXT : null;
   const notice = notWrittenReason ? NOT_WRITTEN_TEXTS[notWrittenReason] : changeNotice;
 
   // Screen reader focus stays on Confirm, so the user would not notice a new banner.
@@ -46,8 +47,12 @@ export function ConfirmationDetails({ step }: { step: ConfirmationStep }): React
           <BannerButton label="Yes, same turbine" tone="warning" onPress={answerIdentityQuestion} />
         </Banner>
       )}
-      <View accessible style={[styles.turbine, { backgroundColor: colors.background }]}>
-        <ListRow leading={<Logo />} title={target.label} subtitle={turbineDetails.join(' · ')} />
+      <View
+        accessible
+        aria-label={`${target.label}, ${turbineText}`}
+        style={[styles.turbine, { backgroundColor: colors.background }]}
+      >
+        <ListRow leading={<Logo />} title={target.label} subtitle={turbineText} />
       </View>
       <ValueChange confirmation={confirmation} />
     </>

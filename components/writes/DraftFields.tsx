@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { NumberField } from '@/components/writes/NumberField';
+import { NumberLimits } from '@/components/writes/NumberLimits';
 import { OptionPicker } from '@/components/writes/OptionPicker';
 import { ReadingText } from '@/components/writes/ReadingText';
 import { ToggleField } from '@/components/writes/ToggleField';
 import { useTheme } from '@/hooks/useTheme';
 import type { WriteDraft } from '@/hooks/useWriteDraft';
 import { RADIUS, SPACING } from '@/utils/theme/tokens';
+import { describeReading } from '@/utils/variables/describeReading';
 import type { VariableDefinition } from '@/utils/variables/variable';
 import type { VariableReading } from '@/utils/variables/variableReading';
 import { isNumeric } from '@/utils/writes/draft';
@@ -23,9 +25,20 @@ export function DraftFields({ definition, reading, draft }: DraftFieldsProps): R
   const { colors } = useTheme();
   return (
     <>
-      <View accessible style={[styles.currentValue, { backgroundColor: colors.background }]}>
-        <Text color="textMuted">Current value</Text>
-        <ReadingText reading={reading} definition={definition} size="heading" />
+      <View style={[styles.summary, { backgroundColor: colors.background }]}>
+        <View
+          accessible
+          aria-label={`Current value, ${describeReading(reading, definition)}`}
+          style={styles.currentValue}
+        >
+          <Text color="textMuted">Current value</Text>
+          <ReadingText
+            reading={reading}
+            definition={definition}
+            size={definition.type === 'enum' ? 'title' : 'heading'}
+          />
+        </View>
+        {isNumeric(definition) && <NumberLimits definition={definition} />}
       </View>
       {isNumeric(definition) && (
         <NumberField definition={definition} currentValue={reading.value} draft={draft} />
@@ -39,14 +52,17 @@ export function DraftFields({ definition, reading, draft }: DraftFieldsProps): R
 }
 
 const styles = StyleSheet.create({
+  summary: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
   currentValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
   },
 });

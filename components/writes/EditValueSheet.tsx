@@ -9,10 +9,9 @@ import { ConfirmationButtons } from '@/components/writes/ConfirmationButtons';
 import { ConfirmationDetails } from '@/components/writes/ConfirmationDetails';
 import { DraftFields } from '@/components/writes/DraftFields';
 import { useSession, useSessionStatus } from '@/hooks/useSession';
-import { useVariableReading } from '@/hooks/useVariableReading';
-import { useVariableSubscription } from '@/hooks/useVariableSubscription';
 import { useWriteDraft } from '@/hooks/useWriteDraft';
 import { useWriteFlow } from '@/hooks/useWriteFlow';
+import { useWriteReading } from '@/hooks/useWriteReading';
 import type { MenuItem } from '@/utils/menu/menu';
 import { getMenuPath } from '@/utils/menu/searchMenu';
 import type { VariableValue } from '@/utils/variables/variable';
@@ -31,8 +30,7 @@ export function EditValueSheet({ item, initialValue, onClose }: EditValueSheetPr
   const { definition } = item;
   const { target } = useSession().connection;
   const restriction = useSessionStatus((status) => getWriteRestriction(definition, status));
-  useVariableSubscription([definition.id]);
-  const reading = useVariableReading(definition.id);
+  const { reading, isLoading } = useWriteReading(definition.id);
   const draft = useWriteDraft(definition, { currentValue: reading.value, initialValue });
   const { step, showConfirmation, returnToDraft, confirmWrite } = useWriteFlow(onClose);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -45,8 +43,6 @@ export function EditValueSheet({ item, initialValue, onClose }: EditValueSheetPr
   }
 
   function requestClose(): void {
-    // Closing during a write would look like cancelling it, which is not possible.
-    if (step && step.phase !== 'ready') return;
     if (draft.hasTypedText) setIsConfirmingDiscard(true);
     else onClose();
   }
@@ -61,7 +57,7 @@ export function EditValueSheet({ item, initialValue, onClose }: EditValueSheetPr
   ) : (
     <Button
       label="Write"
-      isDisabled={!draft.isValid || restriction !== null}
+      isDisabled={!draft.isValid || isLoading || restriction !== null}
       onPress={reviewDraft}
     />
   );
@@ -72,6 +68,8 @@ export function EditValueSheet({ item, initialValue, onClose }: EditValueSheetPr
       title={step ? 'Confirm change' : item.name}
       subtitle={step ? item.name : location}
       footer={footer}
+      // Closing during a write would look like cancelling it, which is not possible.
+      isCloseDisabled={step !== null && step.phase !== 'ready'}
       onClose={requestClose}
     >
       {restriction && step?.phase !== 'writing' && (

@@ -8,9 +8,8 @@ import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { NumberLimits } from '@/components/writes/NumberLimits';
 import type { WriteDraft } from '@/hooks/useWriteDraft';
-import { SPACING } from '@/utils/theme/tokens';
+import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
 import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
 import { stepDraftText } from '@/utils/writes/draft';
 import { toggleSign } from '@/utils/writes/numberText';
@@ -43,6 +42,7 @@ export function NumberField({ definition, currentValue, draft }: NumberFieldProp
             value={text}
             onChangeText={setText}
             isInvalid={hint !== undefined}
+            isLarge
             inputMode="decimal"
             returnKeyType="done"
             trailing={
@@ -78,7 +78,6 @@ export function NumberField({ definition, currentValue, draft }: NumberFieldProp
         </View>
       </View>
       {hint !== undefined && <FieldError message={hint} />}
-      <NumberLimits definition={definition} />
     </>
   );
 }
@@ -93,5 +92,5 @@ const styles = StyleSheet.create({
   },
   field: { flexGrow: 1, flexShrink: 1 },
   unit: { paddingRight: SPACING.md },
-  buttons: { flexDirection: 'row', gap: SPACING.sm, paddingBottom: 1 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm, minHeight: TOUCH_SIZE.button },
 });

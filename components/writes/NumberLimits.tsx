@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
 import { ValueText } from '@/components/ui/ValueText';
 import { SPACING } from '@/utils/theme/tokens';
@@ -16,24 +17,27 @@ export function NumberLimits({ definition }: { definition: VariableDefinition })
     { label: 'Step', value: step },
   ];
   return (
-    <View style={styles.row}>
-      {limits.map(({ label, value }) => (
-        <View key={label} accessible style={styles.limit}>
-          <Text size="caption" color="textMuted">
-            {label}
-          </Text>
-          {value === null ? (
-            <Text color="textMuted">None</Text>
-          ) : (
-            <ValueText value={formatExactValue(value, definition)} unit={definition.unit} />
-          )}
-        </View>
-      ))}
-    </View>
+    <>
+      <Divider />
+      <View style={styles.row}>
+        {limits.map(({ label, value }) => (
+          <View key={label} accessible style={styles.limit}>
+            <Text size="caption" color="textMuted">
+              {label}
+            </Text>
+            {value === null ? (
+              <Text color="textMuted">None</Text>
+            ) : (
+              <ValueText value={formatExactValue(value, definition)} unit={definition.unit} />
+            )}
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  limit: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.md },
+  limit: { flexShrink: 1 },
 });

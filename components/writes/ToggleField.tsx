@@ -1,54 +1,33 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useTheme } from '@/hooks/useTheme';
 import type { WriteDraft } from '@/hooks/useWriteDraft';
-import { RADIUS, SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
+import { SPACING } from '@/utils/theme/tokens';
 
+const OPTIONS = [
+  { value: 'false', label: 'Off' },
+  { value: 'true', label: 'On' },
+];
+
+/** Not a `Switch`, which would preselect a position while the current value is unknown. */
 export function ToggleField({ draft }: { draft: WriteDraft }): ReactElement {
-  const { colors } = useTheme();
-  const isOn = draft.text === 'true';
   return (
     <View style={styles.field}>
-      <Text aria-hidden size="caption" weight="medium" color="textMuted">
+      <Text size="caption" weight="medium" color="textMuted">
         New value
       </Text>
-      {/* The whole row is the control, because a switch alone is too small for a gloved thumb. */}
-      <Touchable
-        role="switch"
-        aria-label="New value"
-        aria-checked={isOn}
-        onPress={() => draft.setText(String(!isOn))}
-        style={[styles.row, { borderColor: colors.textMuted }]}
-      >
-        <Text size="title" weight="semibold">
-          {isOn ? 'On' : 'Off'}
-        </Text>
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            trackColor={{ false: colors.textMuted, true: colors.accent }}
-            thumbColor={colors.surface}
-            ios_backgroundColor={colors.textMuted}
-          />
-        </View>
-      </Touchable>
+      <SegmentedControl
+        label="New value"
+        options={OPTIONS}
+        value={draft.text}
+        onChange={draft.setText}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: TOUCH_SIZE.row,
-    paddingHorizontal: SPACING.lg,
-    borderWidth: 1,
-    borderRadius: RADIUS.field,
-  },
-  indicator: { pointerEvents: 'none' },
+  field: { gap: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -113,8 +113,3 @@ export function buildMenu({ nodes, definitions }: MenuResponse): BuildMenuResult
     value: { rootEntries, entries, items, definitionsById, itemsByVariableId, hasSkippedNodes },
   };
 }
-
-/** The groups above `entry`, starting at the top level. */
-export function getAncestors(entry: MenuEntry): MenuGroup[] {
-  return entry.parent ? [...getAncestors(entry.parent), entry.parent] : [];
-}

@@ -1,4 +1,4 @@
-import { getAncestors, type Menu, type MenuEntry, type MenuItem } from '@/utils/menu/menu';
+import type { Menu, MenuEntry, MenuItem } from '@/utils/menu/menu';
 import { normalizeSearchText } from '@/utils/search/normalizeSearchText';
 
 /** Keeps the entries whose name contains each word of `query`, in any order. */
@@ -21,8 +21,7 @@ export function searchMenuItems(menu: Menu, query: string): MenuItem[] {
 }
 
 /** For example "Turbine control › Power". Empty for an entry of the top level. */
-export function getMenuPath(entry: MenuEntry): string {
-  return getAncestors(entry)
-    .map((group) => group.name)
-    .join(' › ');
+export function getMenuPath({ parent }: MenuEntry): string {
+  if (parent === null) return '';
+  return parent.parent === null ? parent.name : `${getMenuPath(parent)} › ${parent.name}`;
 }

@@ -1,5 +1,10 @@
 import { createDefinition } from '@/tests/support/writeFixtures';
-import { formatDraftText, parseDraftText, stepDraftText } from '@/utils/writes/draft';
+import {
+  formatDraftText,
+  getInitialDraftText,
+  parseDraftText,
+  stepDraftText,
+} from '@/utils/writes/draft';
 import { toggleSign } from '@/utils/writes/numberText';
 
 const POWER_LIMIT = { type: 'int', unit: 'kW', min: 0, max: 2050, step: 10 };
@@ -124,3 +129,15 @@ test.each([
 ])('toggleSign changes "%s" to "%s"', (text, expectedText) => {
   expect(toggleSign(text)).toBe(expectedText);
 });
+
+test.each([
+  ['a number', 2050, POWER_LIMIT, ''],
+  ['a picker', 5, MODE, '5'],
+  ['a toggle', true, { type: 'bool' }, 'true'],
+  ['a toggle', null, { type: 'bool' }, ''],
+])(
+  'getInitialDraftText for %s with the current value %p',
+  (_input, currentValue, overrides, expectedText) => {
+    expect(getInitialDraftText(currentValue, createDefinition(overrides))).toBe(expectedText);
+  },
+);

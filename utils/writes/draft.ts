@@ -19,12 +19,11 @@ export function formatDraftText(value: VariableValue, definition: VariableDefini
   return formatNumberText(Number(value), getNumberRules(definition).fractionDigits);
 }
 
-/** A number starts empty. A picker or toggle starts at the current value. */
+/** A number starts empty. A picker or toggle starts at the current value, if that is known. */
 export function getInitialDraftText(
   currentValue: VariableValue | null,
   definition: VariableDefinition,
 ): string {
-  if (definition.type === 'bool') return formatDraftText(currentValue ?? false, definition);
   if (currentValue === null || isNumeric(definition)) return '';
   return formatDraftText(currentValue, definition);
 }

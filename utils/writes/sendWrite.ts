@@ -2,6 +2,7 @@ import type { Connection } from '@/utils/session/connection';
 import { formatExactValue } from '@/utils/variables/formatValue';
 import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
 import { appendUnit } from '@/utils/writes/appendUnit';
+import { isLive } from '@/utils/writes/isLive';
 import { readBackValue } from '@/utils/writes/readBack';
 import type { WriteResult } from '@/utils/writes/writeLogStore';
 
@@ -15,7 +16,7 @@ async function readAfterTimeout(
   definition: VariableDefinition,
 ): Promise<WriteResult> {
   const read = await connection.readVariable(definition.id);
-  if (!read.isOk || read.value.value === null || read.value.isStale) {
+  if (!read.isOk || !isLive(read.value)) {
     return createResult('timeout', 'The controller did not confirm the write.');
   }
   const valueText = appendUnit(formatExactValue(read.value.value, definition), definition.unit);

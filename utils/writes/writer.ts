@@ -4,6 +4,7 @@ import type { TrendStore } from '@/utils/trends/trendStore';
 import { formatExactValue } from '@/utils/variables/formatValue';
 import type { VariableValue } from '@/utils/variables/variable';
 import type { VariableReading } from '@/utils/variables/variableReading';
+import { isLive } from '@/utils/writes/isLive';
 import { sendWrite } from '@/utils/writes/sendWrite';
 import { validateValue } from '@/utils/writes/validateValue';
 import {
@@ -62,10 +63,6 @@ const TOKEN_REJECTED_RESULT: WriteResult = {
   message: 'The login had expired. Nothing was changed.',
   mismatchedReadBack: null,
 };
-
-function isLive({ value, isStale }: VariableReading): boolean {
-  return value !== null && !isStale;
-}
 
 function refuseWrite(reason: NotWrittenReason): WriteOutcome {
   return { status: 'notWritten', reason };
