@@ -12,7 +12,7 @@ import { createFaultRoutes } from '@/dev/simulator/routes/faultRoutes';
 import { createLinkFaultMiddleware } from '@/dev/simulator/routes/linkFaults';
 import type { VariableTable } from '@/dev/simulator/variableTable';
 
-export type SimulatorOptions = Partial<ControllerOptions>;
+type SimulatorOptions = Partial<ControllerOptions>;
 
 export type Simulator = Pick<Controller, 'setFaults' | 'receivedWrites'> &
   Pick<VariableTable, 'getValue' | 'setValue'> & {

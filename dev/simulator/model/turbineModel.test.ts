@@ -143,6 +143,14 @@ describe('effects of parameters', () => {
     },
   );
 
+  test('a manual stop brings the rotor to standstill', () => {
+    const simulator = createSimulator();
+
+    simulator.setValue('WTUR.ManStop', true);
+
+    expect(recordValues(simulator, 'WROT.RotSpd', 20).at(-1)).toBe(0);
+  });
+
   test('the stopped turbine restarts after the oil heater is set to automatic', () => {
     const simulator = createSimulator({ scenario: 'stopped' });
 
