@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { SwitchIndicator } from '@/components/settings/SwitchIndicator';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
-import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { useSettingsChange } from '@/hooks/useSettingsChange';
