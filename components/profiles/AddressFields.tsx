@@ -35,7 +35,8 @@ export function AddressFields({ index }: { index: number }): ReactElement {
   return (
     <FieldPair
       widthRatio={2.5}
-      errorMessages={[host.errorMessage, port.errorMessage]}
+      firstErrorMessage={host.errorMessage}
+      secondErrorMessage={port.errorMessage}
       firstField={
         <TextField
           label="Host"

@@ -63,6 +63,7 @@ export function ConnectionTest({ fields, label, route }: ConnectionTestProps): R
       {state.step === 'promptingPassword' && (
         <PasswordPrompt
           target={{ label, login: fields.login }}
+          storageNote="It is used for this test only."
           onSubmit={testLogin}
           onCancel={cancelTest}
         />

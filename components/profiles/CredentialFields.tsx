@@ -41,7 +41,8 @@ export function CredentialFields({ index, passwordStatus }: CredentialFieldsProp
     <View style={styles.fields}>
       <FieldPair
         widthRatio={0.75}
-        errorMessages={[login.errorMessage, password.errorMessage]}
+        firstErrorMessage={login.errorMessage}
+        secondErrorMessage={password.errorMessage}
         firstField={<TextField label="Login" {...login.inputProps} />}
         secondField={<PasswordField {...password.inputProps} />}
       />

@@ -9,38 +9,42 @@ const MIN_ROW_WINDOW_WIDTH = 340;
 
 type FieldPairProps = {
   firstField: ReactNode;
+  firstErrorMessage: string | undefined;
   secondField: ReactNode;
+  secondErrorMessage: string | undefined;
   /** The width of `firstField` divided by the width of `secondField`. */
   widthRatio: number;
-  /** Shown below both fields, at full width. */
-  errorMessages: (string | undefined)[];
 };
 
-/** Two fields side by side, or stacked on a narrow screen and with large text. */
+/** Two fields side by side above full-width errors, or stacked where the text would not fit. */
 export function FieldPair({
   firstField,
+  firstErrorMessage,
   secondField,
+  secondErrorMessage,
   widthRatio,
-  errorMessages,
 }: FieldPairProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isRow = width / fontScale >= MIN_ROW_WINDOW_WIDTH;
+  const firstError = firstErrorMessage ? <FieldError message={firstErrorMessage} /> : null;
 
   return (
-    <View style={styles.pair}>
+    <View style={styles.group}>
       <View style={[styles.fields, isRow && styles.row]}>
-        <View style={isRow && { flex: widthRatio }}>{firstField}</View>
+        <View style={[styles.group, isRow && { flex: widthRatio }]}>
+          {firstField}
+          {!isRow && firstError}
+        </View>
         <View style={isRow && styles.secondField}>{secondField}</View>
       </View>
-      {errorMessages.map((message) =>
-        message ? <FieldError key={message} message={message} /> : null,
-      )}
+      {isRow && firstError}
+      {secondErrorMessage ? <FieldError message={secondErrorMessage} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { gap: SPACING.xs },
+  group: { gap: SPACING.xs },
   fields: { rowGap: SPACING.md, columnGap: SPACING.sm },
   row: { flexDirection: 'row' },
   secondField: { flex: 1 },

@@ -11,6 +11,7 @@ import {
 import {
   createNewProfile,
   createPassword,
+  disablePasswordSaving,
   failCalls,
   readProfiles,
 } from '@/tests/support/profileStorage';
@@ -147,10 +148,7 @@ describe('Save', () => {
   });
 
   test('needs no password while shouldSavePasswords is false', async () => {
-    await context.services.settingsStore.update((settings) => ({
-      ...settings,
-      shouldSavePasswords: false,
-    }));
+    await disablePasswordSaving(context.services.settingsStore);
     await renderApp(context, '/profiles/new');
     await enterFields(FIELDS_WITHOUT_PASSWORD);
 
@@ -191,18 +189,15 @@ describe('a password that was unreadable when the editor opened', () => {
   });
 });
 
-test.each(['inactive', 'background'])(
-  'masks a revealed password in app status %s',
-  async (status) => {
-    await renderEditor(context);
-    await pressButton('Show password');
-    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+test.each(['inactive', 'background'])('status %s masks a revealed password', async (status) => {
+  await renderEditor(context);
+  await pressButton('Show password');
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 
-    act(() => context.dependencies.appStatusStore.setState(status, true));
+  act(() => context.dependencies.appStatusStore.setState(status, true));
 
-    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
-  },
-);
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+});
 
 describe('going back', () => {
   async function goBackAfterChange() {

@@ -5,11 +5,14 @@ import {
   blurField,
   chooseAction,
   enterFields,
-  getFieldTexts,
   getRowNames,
   renderEditor,
 } from '@/tests/support/profileScreens';
-import { createNewProfile, readProfiles } from '@/tests/support/profileStorage';
+import {
+  createNewProfile,
+  disablePasswordSaving,
+  readProfiles,
+} from '@/tests/support/profileStorage';
 import { advanceTime, enterText, pressButton } from '@/tests/support/renderApp';
 import { createNewTarget, createTestServices, TEST_ADDRESS } from '@/tests/support/testServices';
 
@@ -227,10 +230,7 @@ describe('Test connection', () => {
   });
 
   test('prompts for the password while shouldSavePasswords is false', async () => {
-    await context.services.settingsStore.update((settings) => ({
-      ...settings,
-      shouldSavePasswords: false,
-    }));
+    await disablePasswordSaving(context.services.settingsStore);
     await renderEditor(context);
 
     await pressButton('Test connection');

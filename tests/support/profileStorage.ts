@@ -52,6 +52,10 @@ export function getStoredPasswords(secureStore) {
   return passwordEntries.map(([, password]) => password).sort();
 }
 
+export function disablePasswordSaving(settingsStore) {
+  return settingsStore.update((settings) => ({ ...settings, shouldSavePasswords: false }));
+}
+
 export function failCalls(store, shouldFail = () => true) {
   store.interceptCalls((call) => {
     if (shouldFail(call)) throw new Error(`Injected failure of ${call.method}(${call.key})`);

@@ -1,6 +1,6 @@
 import { INVALID_PORT_MESSAGE, parsePort } from '@/utils/hosts/parsePort';
 
-export type HostParseResult =
+type HostParseResult =
   { isValid: true; host: string; port: number | null } | { isValid: false; message: string };
 
 const MAX_HOSTNAME_LENGTH = 253;

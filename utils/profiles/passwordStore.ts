@@ -9,7 +9,7 @@ import { ProfileSaveError } from '@/utils/profiles/saveError';
 
 const INDEX_KEY = 'uptower.passwordIndex';
 
-export type PasswordBatch = {
+type PasswordBatch = {
   /** Returns the ref that `password` will have. Stores nothing yet. */
   addPassword: (password: string) => string;
   writePasswords: () => Promise<void>;

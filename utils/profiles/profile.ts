@@ -41,7 +41,7 @@ export type NewTarget = Omit<Target, 'id' | 'passwordRef'> & { password: string 
 export type NewProfile = { name: string; targets: NewTarget[] };
 
 /** A null `id` adds a target. An empty `password` keeps the saved password of target `id`. */
-export type TargetUpdate = NewTarget & { id: string | null };
+type TargetUpdate = NewTarget & { id: string | null };
 export type ProfileUpdate = { name: string; targets: TargetUpdate[] };
 
 export const ROUTE_LABELS: Record<Route, string> = { direct: 'Direct', park: 'Park network' };

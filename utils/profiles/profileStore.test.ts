@@ -1,6 +1,7 @@
 import {
   createNewProfile,
   createPassword,
+  disablePasswordSaving,
   failCalls,
   getStoredPasswords,
   PROFILES_KEY,
@@ -16,10 +17,6 @@ async function startWithParkA() {
   const context = await startProfileStore();
   const [profile] = await context.profileStore.addProfiles([PARK_A]);
   return { ...context, profile };
-}
-
-function disablePasswordSaving(settingsStore) {
-  return settingsStore.update((settings) => ({ ...settings, shouldSavePasswords: false }));
 }
 
 describe('addProfiles', () => {
