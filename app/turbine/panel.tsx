@@ -7,7 +7,7 @@ import { TileGroups } from '@/components/panel/TileGroups';
 import { PANEL_GROUPS } from '@/utils/panel/panelLayout';
 import { SPACING } from '@/utils/theme/tokens';
 
-const TWO_COLUMN_MIN_WIDTH = 740;
+const TWO_COLUMN_MIN_WIDTH = 780;
 const FIRST_COLUMN_GROUP_COUNT = 2;
 
 export default function PanelRoute(): ReactElement {

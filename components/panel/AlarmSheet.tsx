@@ -42,7 +42,7 @@ type AlarmSheetProps = AlarmState & { onClose: () => void };
 
 export function AlarmSheet({ alarms, ageSeconds, onClose }: AlarmSheetProps): ReactElement {
   return (
-    <Sheet title="Active alarms" subtitle="Times are controller time" onClose={onClose}>
+    <Sheet title="Active alarms" subtitle="In controller time" onClose={onClose}>
       {ageSeconds !== null && (
         <Banner tone="neutral" icon={Clock} title={`This list is ${formatAge(ageSeconds)} old`} />
       )}

@@ -74,13 +74,12 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    justifyContent: 'space-between',
     paddingTop: SPACING.md,
     paddingLeft: SPACING.md,
     padding: SPACING.sm,
     borderRadius: RADIUS.card,
   },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  valueRow: { minHeight: 32 },
+  valueRow: { flexWrap: 'wrap', alignContent: 'center', minHeight: 32 },
   name: { flexShrink: 1 },
 });

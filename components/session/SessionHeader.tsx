@@ -26,7 +26,7 @@ export function SessionHeader({ isCompact, onDisconnect }: SessionHeaderProps): 
         {/* Labels often differ only in their last characters, so the title is never truncated. */}
         <Text
           role="heading"
-          size={label.length > MAX_SHORT_LABEL_LENGTH ? 'body' : 'heading'}
+          size={label.length > MAX_SHORT_LABEL_LENGTH ? 'body' : 'title'}
           weight="semibold"
           style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
         >

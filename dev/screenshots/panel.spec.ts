@@ -56,3 +56,14 @@ test('rejected login and different turbine', async ({ page, preview }) => {
   await preview.getButton('Go to profiles').waitFor();
   await captureScreen(page, 'panel-different-turbine');
 });
+
+test('longest target label', async ({ page, preview }) => {
+  const label = 'North Ridge extension, row 12, WTG 00123';
+  await preview.getButton('Actions for Demo park').click();
+  await preview.getButton('Edit').click();
+  await preview.getButton(/^WTG 01/).click();
+  await page.getByLabel('Label', { exact: true }).fill(label);
+  await preview.getButton('Save').click();
+  await preview.connectToTarget(label);
+  await captureScreen(page, 'panel-long-label');
+});
