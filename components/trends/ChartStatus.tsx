@@ -42,20 +42,10 @@ export function ChartStatus({ cursor, pausedAtMs }: ChartStatusProps): ReactElem
   return (
     <View style={styles.row} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View accessible style={styles.text}>
-        <Text
-          weight="semibold"
-          color={isPaused ? 'warning' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text weight="semibold" color={isPaused ? 'warning' : 'text'}>
           {title}
         </Text>
-        <Text
-          size="caption"
-          color={isPaused ? 'warning' : 'textMuted'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text size="caption" color={isPaused ? 'warning' : 'textMuted'} numberOfLines={1}>
           {detail}
         </Text>
       </View>

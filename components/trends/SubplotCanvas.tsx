@@ -1,6 +1,6 @@
 import { DashPathEffect, Line } from '@shopify/react-native-skia';
-import { memo, type ReactElement } from 'react';
-import { CartesianChart } from 'victory-native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { CartesianChart, type ChartBounds } from 'victory-native';
 
 import { SeriesLine } from '@/components/trends/SeriesLine';
 import { SPACING, type Theme } from '@/utils/theme/tokens';
@@ -11,8 +11,19 @@ import type { Subplot, TrendFrame } from '@/utils/trends/trendFrame';
 
 const MARKER_DASH_INTERVALS = [4, 4];
 const MARKER_LINE_WIDTH = 1.5;
+const GRID_LINE_WIDTH = 1;
 /** Room for the half of the newest point that extends beyond the time axis. */
 const RIGHT_PADDING = SPACING.xs;
+
+// CartesianChart expects all series to share their times, which they do not after downsampling, and
+// it rebuilds its scales whenever one of these props changes. So they are constants that only span
+// the plot, and each SeriesLine maps its own points.
+const PLOT_CORNERS = [
+  { x: 0, y: 0 },
+  { x: 1, y: 1 },
+];
+const Y_KEYS: 'y'[] = ['y'];
+const Y_AXES = [{ tickCount: 0 }];
 
 type SubplotCanvasProps = {
   frame: TrendFrame;
@@ -29,61 +40,62 @@ export const SubplotCanvas = memo(function SubplotCanvas({
   theme,
 }: SubplotCanvasProps): ReactElement {
   const { axis, lines } = subplot;
-  const verticalPadding = layout.labelHeight / 2;
-  // CartesianChart needs one row for each time of any series, but each series keeps different times
-  // after downsampling. So `data` only spans the scales, and each SeriesLine maps its own points.
-  // The value scale runs from 0 to 1 because CartesianChart would round any other domain outwards.
-  const corners = [
-    { timeMs: frame.timeRange.startMs, fraction: 0 },
-    { timeMs: frame.timeRange.endMs, fraction: 1 },
-  ];
+  const inset = layout.labelHeight / 2;
+  const padding = useMemo(() => ({ top: inset, bottom: inset, right: RIGHT_PADDING }), [inset]);
+  const size = { width: layout.plotWidth + RIGHT_PADDING, height: layout.getPlotHeight(subplot) };
 
-  return (
-    <CartesianChart
-      data={corners}
-      xKey="timeMs"
-      yKeys={['fraction']}
-      explicitSize={{
-        width: layout.plotWidth + RIGHT_PADDING,
-        height: layout.getPlotHeight(subplot),
-      }}
-      padding={{ top: verticalPadding, bottom: verticalPadding, right: RIGHT_PADDING }}
-      yAxis={[
-        {
-          domain: [0, 1],
-          tickValues: getVisibleTicks(layout, subplot).map(({ fraction }) => fraction),
-          tickCount: axis.ticks.length,
-          lineColor: theme.colors.surfaceMuted,
-          lineWidth: 1,
-        },
-      ]}
-      // The children are clipped to the scales, which would halve a line along the lowest tick.
-      renderOutside={({ chartBounds: { left, right, top, bottom } }) =>
-        lines.map(({ series, segments }) => (
-          <SeriesLine
-            key={series.definition.id}
-            segments={segments}
-            color={getSeriesColor(theme, series.colorIndex)}
-            isStepped={axis.isDiscrete}
-            getX={(timeMs) => left + getTimeFraction(frame.timeRange, timeMs) * (right - left)}
-            getY={(value) => bottom - axis.getFraction(value) * (bottom - top)}
+  function renderPlot({ left, right, top, bottom }: ChartBounds): ReactElement {
+    const getX = (timeMs: number) =>
+      left + getTimeFraction(frame.timeRange, timeMs) * (right - left);
+    const getY = (fraction: number) => bottom - fraction * (bottom - top);
+    return (
+      <>
+        {getVisibleTicks(layout, subplot).map(({ fraction }) => (
+          <Line
+            key={fraction}
+            p1={{ x: left, y: getY(fraction) }}
+            p2={{ x: right, y: getY(fraction) }}
+            color={theme.colors.surfaceMuted}
+            strokeWidth={GRID_LINE_WIDTH}
           />
-        ))
-      }
-    >
-      {({ xScale, chartBounds }) =>
-        frame.markers.map(({ timeMs }, index) => (
+        ))}
+        {frame.markers.map(({ timeMs }, index) => (
           <Line
             key={index}
-            p1={{ x: xScale(timeMs), y: chartBounds.top }}
-            p2={{ x: xScale(timeMs), y: chartBounds.bottom }}
+            p1={{ x: getX(timeMs), y: top }}
+            p2={{ x: getX(timeMs), y: bottom }}
             color={theme.colors.warning}
             strokeWidth={MARKER_LINE_WIDTH}
           >
             <DashPathEffect intervals={MARKER_DASH_INTERVALS} />
           </Line>
-        ))
-      }
+        ))}
+        {lines.map(({ series, segments }) => (
+          <SeriesLine
+            key={series.definition.id}
+            segments={segments}
+            color={getSeriesColor(theme, series.colorIndex)}
+            isStepped={axis.isDiscrete}
+            getX={getX}
+            getY={(value) => getY(axis.getFraction(value))}
+          />
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <CartesianChart
+      data={PLOT_CORNERS}
+      xKey="x"
+      yKeys={Y_KEYS}
+      yAxis={Y_AXES}
+      padding={padding}
+      explicitSize={size}
+      // Children are clipped to chartBounds, which would halve a line along the lowest tick.
+      renderOutside={({ chartBounds }) => renderPlot(chartBounds)}
+    >
+      {() => null}
     </CartesianChart>
   );
 });

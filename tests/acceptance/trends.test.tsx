@@ -70,6 +70,18 @@ describe('variable chooser', () => {
     expect(screen.getByText('3 of 8')).toBeOnTheScreen();
   });
 
+  test('lists the menu after a retry of a failed menu request', async () => {
+    const { simulator } = await renderTrends([], { droppedPaths: ['/menu'] });
+    await advanceTime(60_000);
+    await pressButton('Choose variables');
+    await enterText('Search panel and menu', 'Gear oil temperature');
+    simulator.setFaults({ droppedPaths: [] });
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Gearbox › Temperatures')).toBeOnTheScreen();
+  });
+
   test('disables a ninth variable until another is removed', async () => {
     const phaseNames = [1, 2, 3].flatMap((phase) => [`Voltage L${phase}`, `Current L${phase}`]);
     await renderTrends([...phaseNames, 'Wind speed', 'Active power']);
@@ -114,6 +126,15 @@ describe('lines', () => {
     const [points] = getDrawnSegments();
     const stepIndex = points.findIndex(({ y }) => y !== points[0].y);
     expect(points[stepIndex].x).toBe(points[stepIndex - 1].x);
+  });
+
+  test('labels the states of the panel enum with the options of the menu', async () => {
+    await renderTrends(['Operating state']);
+    await advanceTime(2000);
+
+    await pressButton('Show cursor');
+
+    expect(screen.getByLabelText(/^Operating state, Producing, at /)).toBeOnTheScreen();
   });
 
   test('draws nothing while another tab is shown', async () => {

@@ -26,8 +26,8 @@ export async function toggleVariable(name) {
 /** Connects, opens the Trends tab and picks `variableNames` in the chooser. */
 export async function renderTrends(variableNames, faults = {}) {
   const context = await createTestServices();
-  await renderConnectedApp(context);
   context.simulator.setFaults(faults);
+  await renderConnectedApp(context);
   await pressButton('Trends');
   if (variableNames.length === 0) return context;
 
