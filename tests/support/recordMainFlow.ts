@@ -118,12 +118,18 @@ async function connectToImportedTargets({ pressAndWait }) {
   await pressButton('Go back');
 }
 
-async function connectToController({ simulator, pressAndWait, waitForText }) {
+async function connectToController({ simulator, network, pressAndWait, waitForText }) {
   simulator.setValue('WTUR.W', POLLED_POWER_KW);
   simulator.setValue('WTRM.HtrMod', 1);
   simulator.setFaults({ shouldRejectPassword: true });
+  // Unlike a timeout, a reset produces an AxiosError, which contains the password.
+  network.addServer(TEST_ADDRESS, (request) =>
+    request.method === 'POST' ? Promise.reject(new Error('reset')) : simulator.fetch(request),
+  );
   await pressButton('Park A');
-  await pressAndWait('WTG 01', 'Login failed');
+  await pressAndWait('WTG 01', 'No answer from the controller');
+  network.addServer(TEST_ADDRESS, simulator.fetch);
+  await pressAndWait('Retry', 'Login failed');
   simulator.setFaults({ shouldRejectPassword: false });
   await pressAndWait('Enter password', 'Password for WTG 01');
   await enterText('Password', password);
