@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
+import { LIGHT_THEME } from '@/utils/theme/tokens';
 
 /** Display only: a switch is too small for a gloved thumb, so its whole row is the control. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
@@ -11,7 +12,8 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
       <Switch
         value={isOn}
         trackColor={{ false: colors.textMuted, true: colors.accent }}
-        thumbColor={colors.surfaceMuted}
+        // Android's thumb overhangs the track, so a dark one would vanish against a dark card.
+        thumbColor={LIGHT_THEME.colors.surfaceMuted}
         ios_backgroundColor={colors.textMuted}
       />
     </View>

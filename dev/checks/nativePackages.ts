@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
-export type NativePackage = { name: string; directory: string };
+type NativePackage = { name: string; directory: string };
 
 const NATIVE_ENTRY_PATTERN = /^(android|ios|apple|expo-module\.config\.json|.+\.podspec)$/;
 

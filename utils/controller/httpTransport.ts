@@ -8,7 +8,7 @@ import type { SettingsStore } from '@/utils/settings/settingsStore';
 
 export const MAX_RESPONSE_SIZE_MB = 16;
 
-export type HttpRequest = {
+type HttpRequest = {
   method: 'GET' | 'POST';
   path: string;
   query?: Record<string, readonly string[]>;

@@ -10,7 +10,7 @@ export type KnownHost = {
   targets: { label: string; profileName: string }[];
 };
 
-export type StoredCounts = { profileCount: number; targetCount: number; passwordCount: number };
+type StoredCounts = { profileCount: number; targetCount: number; passwordCount: number };
 
 const ACCESS_ORDER: HostAccess[] = ['confirmed', 'blocked', 'private'];
 
