@@ -27,7 +27,7 @@ function AncestorLink({
       <Touchable
         aria-label={`Go up to ${name}`}
         onPress={() => onOpenGroup(ancestor)}
-        style={[styles.link, ancestor && styles.shrinking]}
+        style={[styles.link, ancestor && styles.groupLink]}
       >
         <Text weight="medium" color="accent" numberOfLines={1} style={styles.linkText}>
           {isCollapsed ? '…' : name}
@@ -50,12 +50,7 @@ export function Breadcrumb({ group, onOpenGroup }: BreadcrumbProps): ReactElemen
         <AncestorLink ancestor={parent.parent} isCollapsed onOpenGroup={onOpenGroup} />
       )}
       {parent && <AncestorLink ancestor={parent} onOpenGroup={onOpenGroup} />}
-      <Text
-        role="heading"
-        weight="semibold"
-        numberOfLines={1}
-        style={[styles.link, styles.shrinking]}
-      >
+      <Text role="heading" weight="semibold" numberOfLines={1} style={styles.currentLevel}>
         {group.name}
       </Text>
     </View>
@@ -66,5 +61,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   link: { justifyContent: 'center', paddingHorizontal: SPACING.xs },
   linkText: { textAlign: 'center' },
-  shrinking: { flexShrink: 1 },
+  // An ancestor's name is truncated more than that of the current level.
+  groupLink: { flexShrink: 4 },
+  currentLevel: { flexShrink: 1, paddingHorizontal: SPACING.xs },
 });

@@ -62,9 +62,9 @@ test('levels and search', async ({ page, preview }) => {
 
   preview
     .getSimulator()
-    .setFaults({ frozenVariableIds: ['WTUR.AvlW'], badQualityVariableIds: ['WTUR.WRmpRte'] });
+    .setFaults({ frozenVariableIds: ['WTUR.DmdWSpt'], badQualityVariableIds: ['WTUR.WRmpRte'] });
   await preview.getButton('Add Active power limit to Trends').click();
-  await preview.getButton(/^Available power, .* s old/).waitFor();
+  await preview.getButton(/^Active power limit, .* s old/).waitFor();
   await captureScreen(page, 'menu-stale');
 
   await page.getByRole('searchbox', { name: 'Search Power' }).fill('temp');

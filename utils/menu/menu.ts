@@ -40,8 +40,7 @@ export type Menu = {
 
 export type MenuLimitErrorCode = 'tooManyNodes' | 'tooManyLevels';
 
-export type BuildMenuResult =
-  { isOk: true; value: Menu } | { isOk: false; errorCode: MenuLimitErrorCode };
+type BuildMenuResult = { isOk: true; value: Menu } | { isOk: false; errorCode: MenuLimitErrorCode };
 
 /** Keeps the first node of each id, so that each node has exactly one parent. */
 function groupNodesByParentId(nodes: MenuNode[]): Map<string | null, MenuNode[]> {

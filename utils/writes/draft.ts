@@ -6,8 +6,8 @@ import { formatNumberText, parseNumberText, type ParseResult } from '@/utils/wri
 import { OPTION_HINT, validateValue } from '@/utils/writes/validateValue';
 
 /** The edit form's state: typed text, an option's value as text, or "true" or "false". */
-export type Draft = { newValue: string };
-export type ValidDraft = { newValue: VariableValue };
+type Draft = { newValue: string };
+type ValidDraft = { newValue: VariableValue };
 
 export function isNumeric({ type }: VariableDefinition): boolean {
   return type === 'int' || type === 'float';

@@ -7,7 +7,7 @@ const FLOAT32_SIGNIFICANT_DIGITS = 7;
 const MAX_ORIGIN_STEP_COUNT = 1e12;
 
 /** The limits of a numeric variable, as the decimal numbers that the controller was set up with. */
-export type NumberRules = {
+type NumberRules = {
   min: number | null;
   max: number | null;
   step: number | null;

@@ -5,8 +5,7 @@ import type { VariableDefinition, VariableValue } from '@/utils/variables/variab
 const SECOND_READ_DELAY_MS = 1000;
 const FLOAT32_EPSILON = 2 ** -23;
 
-export type ReadBack =
-  { status: 'matched' | 'mismatched'; value: VariableValue } | { status: 'failed' };
+type ReadBack = { status: 'matched' | 'mismatched'; value: VariableValue } | { status: 'failed' };
 
 function matchesRequest(
   value: VariableValue,

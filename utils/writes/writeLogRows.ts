@@ -46,14 +46,12 @@ function formatDay(time: dayjs.Dayjs): string {
 /** Puts a heading before the first entry of each day in the phone's time zone. */
 export function getWriteLogRows(entries: WriteRequest[]): WriteLogRow[] {
   const rows: WriteLogRow[] = [];
-  let previousTime: dayjs.Dayjs | null = null;
+  let previousTitle = '';
   for (const entry of entries) {
-    const time = dayjs(entry.sentAt);
-    if (!previousTime?.isSame(time, 'day')) {
-      rows.push({ kind: 'day', key: `day-${entry.id}`, title: formatDay(time) });
-    }
+    const title = formatDay(dayjs(entry.sentAt));
+    if (title !== previousTitle) rows.push({ kind: 'day', key: `day-${entry.id}`, title });
     rows.push({ kind: 'entry', key: entry.id, entry });
-    previousTime = time;
+    previousTitle = title;
   }
   return rows;
 }
