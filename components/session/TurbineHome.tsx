@@ -1,19 +1,17 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBanner } from '@/components/session/ConnectionBanner';
 import { SessionHeader } from '@/components/session/SessionHeader';
 import { TurbineTabBar } from '@/components/session/TurbineTabBar';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { usePasswordSaveWarning } from '@/hooks/usePasswordSaveWarning';
 import { useSessionStatus } from '@/hooks/useSession';
 import { useTheme } from '@/hooks/useTheme';
 import { isLoggedIn } from '@/utils/session/sessionStatus';
-
-/** Below this height, as on a phone in landscape, the header is one row and the tabs are a column. */
-const COMPACT_HEIGHT = 500;
 
 function ScreenWakeLock(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -23,11 +21,10 @@ function ScreenWakeLock(): null {
 export function TurbineHome({ onDisconnect }: { onDisconnect: () => void }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const isCompact = useIsCompactHeight();
   const isSessionLoggedIn = useSessionStatus((status) => isLoggedIn(status.state));
   usePasswordSaveWarning();
 
-  const isCompact = width > height && height < COMPACT_HEIGHT;
   const screenStyle = {
     flex: 1,
     backgroundColor: colors.background,

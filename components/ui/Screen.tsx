@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/utils/theme/tokens';
 
@@ -16,6 +17,8 @@ type ScreenProps = {
 export function Screen({ children, footer }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // In landscape, a raised footer would cover the little space that the keyboard leaves.
+  const isCompactHeight = useIsCompactHeight();
   const backgroundStyle = { backgroundColor: colors.background };
   const insetStyle = {
     paddingTop: insets.top,
@@ -30,6 +33,7 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
         <View style={styles.content}>{children}</View>
         {footer ? (
           <KeyboardStickyView
+            enabled={!isCompactHeight}
             offset={{ opened: insets.bottom }}
             style={[styles.footer, backgroundStyle]}
           >
