@@ -13,6 +13,10 @@ type OpenOptions = {
   path?: string;
 };
 
+export type PreviewOptions = {
+  safeAreaInsets: { top?: number; right?: number; bottom?: number; left?: number };
+};
+
 export type Preview = {
   /** The simulator behind a "Demo park" target, "WTG 01" by default. */
   getSimulator: (label?: string) => Simulator;
@@ -32,7 +36,7 @@ type RunningSimulator = {
 };
 
 async function providePreview(
-  { page }: { page: Page },
+  { page, safeAreaInsets }: PreviewOptions & { page: Page },
   runTest: (preview: Preview) => Promise<void>,
 ): Promise<void> {
   const runningSimulators: RunningSimulator[] = [];
@@ -64,6 +68,9 @@ async function providePreview(
   // A dev server would otherwise reload the page when a file changes during a test.
   await page.routeWebSocket(/./, () => undefined);
 
+  const devToolsSession = await page.context().newCDPSession(page);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+
   const getButton: Preview['getButton'] = (name) =>
     page.getByRole('button', { name, exact: true }).last();
 
@@ -91,6 +98,7 @@ async function providePreview(
   if (pageErrors[0]) throw pageErrors[0];
 }
 
-export const test = baseTest.extend<{ preview: Preview }>({
+export const test = baseTest.extend<PreviewOptions & { preview: Preview }>({
+  safeAreaInsets: [{}, { option: true }],
   preview: [providePreview, { auto: true }],
 });
