@@ -35,6 +35,21 @@ test.each([
 });
 
 test.each([
+  [4.55, 0.1, '4.6'],
+  [-4.55, 0.1, '-4.6'],
+  [1.005, 0.01, '1.01'],
+  [-0.5, 1, '-1'],
+  [12345678.45, 0.1, '12345678.5'],
+  [4.55 - 1e-11, 0.1, '4.6'],
+])('formatValue rounds the tie %p at step %p away from zero to %s', (value, step, expectedText) => {
+  expect(formatValue(value, createDefinition({ step }))).toBe(expectedText);
+});
+
+test('formatValue rounds down 1e-9 below a tie', () => {
+  expect(formatValue(4.55 - 1e-9, createDefinition({ step: 0.1 }))).toBe('4.5');
+});
+
+test.each([
   [12, { step: 0.1 }, '12.0'],
   [12.345, { step: 0.1 }, '12.345'],
   [1.5, { type: 'int' }, '1.5'],

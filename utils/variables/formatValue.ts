@@ -6,6 +6,8 @@ const DEFAULT_FRACTION_DIGITS = 2;
 const MAX_FRACTION_DIGITS = 9;
 // A controller that stores a step as float32 reports 0.1 as 0.10000000149.
 const STEP_RELATIVE_TOLERANCE = 1e-6;
+// Covers the floating-point error that a sum of decimal values accumulates.
+const TIE_TOLERANCE = 2e-11;
 
 export function getFractionDigits({ type, step }: VariableDefinition): number {
   if (type !== 'float') return 0;
@@ -17,6 +19,15 @@ export function getFractionDigits({ type, step }: VariableDefinition): number {
   return MAX_FRACTION_DIGITS;
 }
 
+/** Rounds a decimal tie away from zero. `toFixed` alone sees 4.55 as 4.5499… and rounds it down. */
+function formatFixed(value: number, digitCount: number): string {
+  const extendedText = value.toFixed(digitCount + 1);
+  const isTie =
+    extendedText.endsWith('5') && Math.abs(Number(extendedText) - value) <= TIE_TOLERANCE;
+  const offset = isTie ? Math.sign(value) / 10 ** (digitCount + 1) : 0;
+  return (value + offset).toFixed(digitCount);
+}
+
 /** Formats `value` without its unit, with a fixed number of fraction digits. */
 export function formatValue(value: VariableValue | null, definition: VariableDefinition): string {
   if (value === null) return MISSING_VALUE_TEXT;
@@ -24,7 +35,7 @@ export function formatValue(value: VariableValue | null, definition: VariableDef
   if (definition.type === 'enum') {
     return definition.options?.find((option) => option.value === value)?.label || String(value);
   }
-  const text = value.toFixed(getFractionDigits(definition));
+  const text = formatFixed(value, getFractionDigits(definition));
   // toFixed keeps the sign of a negative value that rounds to zero.
   return Number(text) === 0 ? text.replace('-', '') : text;
 }
