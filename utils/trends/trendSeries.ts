@@ -43,11 +43,12 @@ export function recordReading(
 ): TrendSeries {
   if (reading.value === null || reading.isStale) return recordGap(series);
 
-  const intervalMs = timeMs - (series.points.at(-1)?.timeMs ?? timeMs);
-  const isAfterGap = series.hasOpenGap || intervalMs <= 0 || intervalMs > MAX_SAMPLE_INTERVAL_MS;
-  // After the phone's clock is set back, the points at or after timeMs would break the sort order.
-  const endIndex = findFirstIndexFrom(series.points, timeMs);
-  const points = series.points.slice(Math.max(0, endIndex - MAX_POINT_COUNT + 1), endIndex);
+  const intervalMs = timeMs - (series.points.at(-1)?.timeMs ?? -Infinity);
+  // A clock correction that is too small for the store to detect must not break the sort order.
+  if (intervalMs <= 0) return series;
+
+  const isAfterGap = series.hasOpenGap || intervalMs > MAX_SAMPLE_INTERVAL_MS;
+  const points = series.points.slice(1 - MAX_POINT_COUNT);
   points.push({ timeMs, value: Number(reading.value), isAfterGap });
   return { ...series, points, hasOpenGap: false };
 }

@@ -125,26 +125,6 @@ describe('sampling', () => {
     expect(getPoints().map(({ value }) => value)).toEqual([1, 0]);
   });
 
-  test('marks a gap when the phone clock jumps forward', () => {
-    const { emitValues, getGapFlags } = createTestStore();
-    emitValues(2);
-
-    jest.setSystemTime(Date.now() + 60_000);
-    emitValues(1);
-
-    expect(getGapFlags()).toEqual([true, false, true]);
-  });
-
-  test('drops only the overlapping points when the phone clock is set back', () => {
-    const { emitValues, getPoints } = createTestStore();
-    emitValues(5);
-
-    jest.setSystemTime(START_TIME_MS + 1500);
-    emitValues(1);
-
-    expect(getPoints().map(({ timeMs }) => timeMs - START_TIME_MS)).toEqual([1000, 2000, 2500]);
-  });
-
   test('drops the oldest marker above the limit', () => {
     const { store } = createTestStore();
 
@@ -153,6 +133,71 @@ describe('sampling', () => {
     }
 
     expect(store.getState().markers[0].timeMs).toBe(1);
+  });
+});
+
+describe('a change of the phone clock', () => {
+  const HOUR_MS = 3_600_000;
+  const changeClock = (changeMs) => jest.setSystemTime(Date.now() + changeMs);
+  const getAgesMs = (entries) => entries.map(({ timeMs }) => Date.now() - timeMs);
+
+  test('is a gap if it is forward', () => {
+    const { emitValues, getGapFlags } = createTestStore();
+    emitValues(2);
+
+    changeClock(HOUR_MS);
+    emitValues(1);
+
+    expect(getGapFlags()).toEqual([true, false, true]);
+  });
+
+  test.each([-2500, -HOUR_MS])('by %i ms keeps each point and its age', (changeMs) => {
+    const { emitValues, getPoints } = createTestStore();
+    emitValues(3);
+
+    changeClock(changeMs);
+    emitValues(1);
+
+    expect(getAgesMs(getPoints())).toEqual([3000, 2000, 1000, 0]);
+  });
+
+  test('shifts only the markers that precede it', () => {
+    const { store, emitValues } = createTestStore();
+    store.addMarker(createTestMarker({ timeMs: Date.now() }));
+    emitValues(2);
+
+    changeClock(-HOUR_MS);
+    store.addMarker(createTestMarker({ timeMs: Date.now() }));
+    emitValues(1);
+
+    expect(getAgesMs(store.getState().markers)).toEqual([3000, 1000]);
+  });
+
+  test('shifts a paused snapshot with the live points', () => {
+    const { store, emitValues, getPoints } = createTestStore();
+    emitValues(1);
+    store.pauseChart();
+
+    changeClock(-HOUR_MS);
+    emitValues(1);
+
+    const [point] = getPoints();
+    expect(takeSnapshot(store)).toMatchObject({
+      series: [{ points: [point] }],
+      endTimeMs: point.timeMs,
+    });
+  });
+
+  test('keeps the points in the window while no poll arrives', () => {
+    const { store, emitValues } = createTestStore();
+    const listener = jest.fn();
+    emitValues(1);
+    watchSnapshots(store, listener);
+
+    changeClock(-HOUR_MS);
+    jest.advanceTimersByTime(3000);
+
+    expect(getAgesMs(listener.mock.lastCall[0].series[0].points)).toEqual([3000]);
   });
 });
 

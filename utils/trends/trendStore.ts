@@ -15,6 +15,9 @@ export const MAX_SERIES_COUNT = 8;
 export const MAX_MARKER_COUNT = 200;
 export const WINDOW_OPTIONS_MINUTES = [1, 5, 15];
 
+// A smaller change can be a delay between the readings of the two clocks.
+const MIN_CLOCK_CHANGE_MS = 200;
+
 /** What the chart shows at one instant. */
 export type TrendSnapshot = {
   series: readonly TrendSeries[];
@@ -38,6 +41,11 @@ export type TrendStore = ReadonlyStore<TrendState> & {
   setWindow(windowMinutes: number): void;
   pauseChart(): void;
   resumeChart(): void;
+  /**
+   * If the phone's clock was set back, shifts all recorded times with it. A forward change stays a
+   * gap, because it is indistinguishable from sleep, during which `performance.now` stops.
+   */
+  synchronizeClock(): void;
 };
 
 /** Records each poll of `connection`, whether or not the chart is visible or paused. */
@@ -51,8 +59,16 @@ export function createTrendStore(
     pausedSnapshot: null,
   }));
   const unsubscribeById = new Map<string, () => void>();
+  let clockOffsetMs = Date.now() - performance.now();
+
+  function synchronizeClock(): void {
+    const changeMs = Math.round(Date.now() - performance.now() - clockOffsetMs);
+    clockOffsetMs += changeMs;
+    if (changeMs <= -MIN_CLOCK_CHANGE_MS) setState((state) => shiftState(state, changeMs));
+  }
 
   connection.addPollListener((event) => {
+    synchronizeClock();
     setState((state) => ({ series: state.series.map((series) => applyPollEvent(series, event)) }));
   });
 
@@ -68,6 +84,7 @@ export function createTrendStore(
 
   return {
     ...store,
+    synchronizeClock,
     addSeries(definition) {
       if (unsubscribeById.has(definition.id)) return 'alreadyAdded';
       if (unsubscribeById.size >= MAX_SERIES_COUNT) return 'limitReached';
@@ -83,12 +100,14 @@ export function createTrendStore(
       updateSelection((series) => series.filter(({ definition }) => definition.id !== variableId));
     },
     addMarker(marker) {
+      synchronizeClock();
       setState(({ markers }) => ({ markers: [...markers, marker].slice(-MAX_MARKER_COUNT) }));
     },
     setWindow(windowMinutes) {
       setState({ windowMinutes });
     },
     pauseChart() {
+      synchronizeClock();
       setState(({ series, markers }) => ({
         pausedSnapshot: { series, markers, endTimeMs: Date.now() },
       }));
@@ -104,6 +123,24 @@ function applyPollEvent(series: TrendSeries, event: PollEvent): TrendSeries {
   // A series that was added while the poll was in flight has no reading in it.
   const reading = event.readings.get(series.definition.id);
   return reading ? recordReading(series, reading, event.timeMs) : series;
+}
+
+function shiftState(state: TrendState, changeMs: number): TrendState {
+  function shiftTime<Entry extends { timeMs: number }>(entry: Entry): Entry {
+    return { ...entry, timeMs: entry.timeMs + changeMs };
+  }
+  function shiftRecords({ series, markers }: TrendState | TrendSnapshot) {
+    return {
+      series: series.map((each) => ({ ...each, points: each.points.map(shiftTime) })),
+      markers: markers.map(shiftTime),
+    };
+  }
+
+  const pausedSnapshot = state.pausedSnapshot && {
+    ...shiftRecords(state.pausedSnapshot),
+    endTimeMs: state.pausedSnapshot.endTimeMs + changeMs,
+  };
+  return { ...state, ...shiftRecords(state), pausedSnapshot };
 }
 
 function findFreeColorIndex(series: readonly TrendSeries[]): number {

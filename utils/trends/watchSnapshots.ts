@@ -19,6 +19,7 @@ export function watchSnapshots(
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function publishSnapshot(): void {
+    trendStore.synchronizeClock();
     clearTimeout(timer);
     timer = setTimeout(publishSnapshot, IDLE_REFRESH_INTERVAL_MS);
     listener(takeSnapshot(trendStore));
