@@ -82,8 +82,8 @@ export function createHttpTransport({ fetch, settingsStore }: HttpTransportOptio
         data: body,
         headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
       };
-      // axios's timeout only aborts the request. On Android, expo/fetch's text() never settles if
-      // the body is interrupted, which would block the poll loop or a write indefinitely.
+      // axios's timeout only aborts the request. On Android, expo/fetch then resolves with the part
+      // of the body that has arrived.
       const response = await runWithTimeout(
         (requestSignal) => axios.request<string>({ ...config, signal: requestSignal }),
         { signal, timeoutMs: requestTimeoutMs },
