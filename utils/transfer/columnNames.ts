@@ -7,20 +7,21 @@ export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 export type ColumnIndexes = Partial<Record<ImportField, number>>;
 
-/** In order of preference: "IP address" wins over "Address", which may be a street address. */
+/** In order of preference: "IP" wins over "Address", which may be a street or Modbus address. */
 const COLUMN_NAMES: Record<ImportField, string[]> = {
   host: [
-    'host',
     'controller IP',
-    'controller IP address',
-    'IP address',
+    'IP controller',
+    'PLC IP',
+    'IP PLC',
+    'turbine IP',
+    'WTG IP',
     'IP',
-    'IP addr',
-    'IPv4',
-    'IPv4 address',
     'host/IP',
     'IP/host',
+    'host',
     'hostname',
+    'URL',
     'address',
   ],
   label: [
@@ -43,6 +44,7 @@ const COLUMN_NAMES: Record<ImportField, string[]> = {
     'device',
     'asset',
     'hostname',
+    'host',
   ],
   profile: [
     'profile',
@@ -56,15 +58,26 @@ const COLUMN_NAMES: Record<ImportField, string[]> = {
     'farm',
     'project',
   ],
-  port: ['port', 'port number', 'HTTP port', 'TCP port'],
+  port: [
+    'HTTP port',
+    'port HTTP',
+    'web port',
+    'port',
+    'port number',
+    'port no',
+    'TCP port',
+    'port TCP',
+  ],
   route: ['route'],
   login: ['login', 'login name', 'user name', 'user', 'user ID'],
-  password: ['password', 'passwd', 'pwd'],
+  password: ['password', 'passwd', 'pwd', 'pw'],
 };
 
-/** Reduces `text` to its letters and digits, so that "IP-Address " equals "ip address". */
+/** Ignores case, punctuation and the spelling of "IP", so that "IPv4-Address " equals "ip". */
 export function getKeyword(text: string): string {
-  return normalizeSearchText(text).replace(/[^\p{L}\p{N}]/gu, '');
+  return normalizeSearchText(text)
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace(/ip(v4)?(address|addr)?/, 'ip');
 }
 
 const KNOWN_COLUMNS = IMPORT_FIELDS.flatMap((field) =>
@@ -78,16 +91,25 @@ type ColumnMatch = {
 };
 
 export function matchColumns(headerCells: string[]): ColumnMatch {
-  const keywords = headerCells.map((cell) => getKeyword(cell.replace(/\([^()]*\)/g, '')));
+  let unusedColumns = headerCells.map((cell, index) => ({
+    index,
+    keyword: getKeyword(cell),
+    baseKeyword: getKeyword(cell.replace(/\([^()]*\)/g, '')),
+  }));
   const columnIndexes: ColumnIndexes = {};
-  const unusedKeywords = new Set(keywords);
   let ambiguousName: string | null = null;
 
   for (const { field, name, keyword } of KNOWN_COLUMNS) {
-    if (columnIndexes[field] !== undefined || !unusedKeywords.has(keyword)) continue;
-    unusedKeywords.delete(keyword);
-    columnIndexes[field] = keywords.indexOf(keyword);
-    if (keywords.lastIndexOf(keyword) !== columnIndexes[field]) ambiguousName = name;
+    if (columnIndexes[field] !== undefined) continue;
+    // An optional field needs an exact name: "Port (Modbus)" belongs to another service.
+    const isRequired = field === 'host' || field === 'label';
+    const [match, secondMatch] = unusedColumns.filter(
+      (column) => column.keyword === keyword || (isRequired && column.baseKeyword === keyword),
+    );
+    if (!match) continue;
+    if (secondMatch) ambiguousName = name;
+    columnIndexes[field] = match.index;
+    unusedColumns = unusedColumns.filter((column) => column !== match);
   }
   return { columnIndexes, ambiguousName };
 }

@@ -36,6 +36,12 @@ describe('table layout', () => {
     ['other column names', ' IP-Address (LAN) ,TURBINE\n127.0.0.1,T1\n127.0.0.2,Sør mast'],
     ['extra columns', 'no;label;notes;host\n1;T1;a, b, c;127.0.0.1\n2;Sør mast;"a; b";127.0.0.2'],
     ['a street address', 'name,address,ip\nT1,Hill,127.0.0.1\nSør mast,Dale,127.0.0.2'],
+    ['hostnames beside addresses', 'wtg,host,ip\nT1,plc1,127.0.0.1\nSør mast,plc2,127.0.0.2'],
+    ['a Modbus address', 'wtg,address,PLC IP\nT1,1,127.0.0.1\nSør mast,2,127.0.0.2'],
+    [
+      'the address of a router',
+      'wtg,IP address (router),IP (controller)\nT1,127.0.9.1,127.0.0.1\nSør mast,127.0.9.2,127.0.0.2',
+    ],
     ['hostnames as labels', 'hostname,ip\nT1,127.0.0.1\nSør mast,127.0.0.2'],
     ['padded cells', 'label, host\n T1 , 127.000.000.001 \nSør\u00a0mast, 127.0.0.2'],
     ['a note below the table', 'label,host,notes\nT1,127.0.0.1\nSør mast,127.0.0.2\n,,Checked'],
@@ -65,11 +71,14 @@ describe('table layout', () => {
     expect(parsedImport.skippedLineNumbers).toEqual([1, 4]);
   });
 
-  test('reports the columns that it ignores', () => {
-    const { parsedImport } = parseLines('label,Serial,host,', 'T1,91204,127.0.0.1,');
+  test.each(['Serial', 'Port (Modbus)', 'Password (Wi-Fi)'])(
+    'reports the column %s as ignored',
+    (name) => {
+      const { parsedImport } = parseLines(`label,${name},host,`, 'T1,502,127.0.0.1,');
 
-    expect(parsedImport.ignoredColumnNames).toEqual(['Serial']);
-  });
+      expect(parsedImport.ignoredColumnNames).toEqual([name]);
+    },
+  );
 });
 
 describe('cells', () => {
@@ -167,6 +176,7 @@ describe('refusals', () => {
     ['hosts and passwords', 'ip,password\n127.0.0.1,abc', 'Line 1 names no column of labels'],
     ['labels and serial numbers', 'turbine,serial\nT1,A1', 'Line 1 names no column of hosts'],
     ['two host columns', 'label,IP (old),IP (new)\nT1,127.0.0.1,127.0.0.2', 'more than one “IP”'],
+    ['two spellings of IP', 'label,IP address,IP\nT1,127.0.0.1,127.0.0.2', 'more than one “IP”'],
     ['an unmatched quote', 'label,host\n"T1,127.0.0.1\nT2,127.0.0.2', 'Line 2 has a quotation'],
   ])('refuses %s and names the cause', (_description, text, cause) => {
     expect(parseImportText(text).message).toContain(cause);
