@@ -111,16 +111,17 @@ describe('the native request', () => {
   });
 });
 
-test.each([['a Basic challenge', { 'WWW-Authenticate': 'Basic realm="router"' }]])(
-  'sends no password after a 401 with %s',
-  async (_description, headers) => {
-    const { client, signal } = await createExpoClient([{ status: 401, headers }, {}]);
+test.each([
+  ['a Basic challenge', { 'WWW-Authenticate': 'Basic realm="router"' }],
+  ['a web page whose body was lost', { 'Content-Type': 'text/html', 'Content-Length': '512' }],
+  ['a chunked web page whose body was lost', { 'Content-Type': 'text/html; charset=utf-8' }],
+])('sends no password after a 401 with %s', async (_description, headers) => {
+  const { client, signal } = await createExpoClient([{ status: 401, headers }, {}]);
 
-    await client.logIn(CREDENTIALS, signal);
+  await client.logIn(CREDENTIALS, signal);
 
-    expect(mockRequests).toHaveLength(1);
-  },
-);
+  expect(mockRequests).toHaveLength(1);
+});
 
 test('refuses a body above 16 MB without Content-Length', async () => {
   const text = ' '.repeat(MAX_RESPONSE_BYTE_COUNT + 1);

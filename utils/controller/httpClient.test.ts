@@ -41,6 +41,13 @@ describe('probeController', () => {
 
     expect(await client.probeController(SIGNAL)).toEqual({ isOk: true, value: null });
   });
+
+  test("accepts 401 with Content-Length 0 and a web framework's default Content-Type", async () => {
+    const headers = { 'Content-Type': 'text/html', 'Content-Length': '0' };
+    const { client } = await createTestClient(() => new Response('', { status: 401, headers }));
+
+    expect(await client.probeController(SIGNAL)).toEqual({ isOk: true, value: null });
+  });
 });
 
 describe('logIn', () => {

@@ -38,9 +38,12 @@ function parseJson(text: string): unknown {
   }
 }
 
-function isControllerProbeResponse({ status, text, challenge }: HttpResponse): boolean {
-  if (status !== 401 || PASSWORD_CHALLENGE_PATTERN.test(challenge)) return false;
-  return text.trim() === '' || parseJson(text) !== undefined;
+function isControllerProbeResponse({ status, text, getHeader }: HttpResponse): boolean {
+  if (status !== 401) return false;
+  if (PASSWORD_CHALLENGE_PATTERN.test(getHeader('www-authenticate'))) return false;
+  if (text.trim() !== '') return parseJson(text) !== undefined;
+  // On Android, text is also empty if the connection was lost after a web page's headers.
+  return getHeader('content-length') === '0' || !/html/i.test(getHeader('content-type'));
 }
 
 function parseResult<Value>(

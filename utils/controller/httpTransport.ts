@@ -20,8 +20,8 @@ type HttpRequest = {
 export type HttpResponse = {
   status: number;
   text: string;
-  /** The `WWW-Authenticate` header, or an empty string. */
-  challenge: string;
+  /** `name` must be in lower case. Returns an empty string for an absent header. */
+  getHeader: (name: string) => string;
 };
 
 /** Resolves with the response whatever its status, and never rejects. */
@@ -88,8 +88,8 @@ export function createHttpTransport({ fetch, settingsStore }: HttpTransportOptio
         (requestSignal) => axios.request<string>({ ...config, signal: requestSignal }),
         { signal, timeoutMs: requestTimeoutMs },
       );
-      const challenge = String(response.headers['www-authenticate'] ?? '');
-      return { isOk: true, value: { status: response.status, text: response.data, challenge } };
+      const getHeader = (name: string) => String(response.headers[name] ?? '');
+      return { isOk: true, value: { status: response.status, text: response.data, getHeader } };
     } catch (error) {
       // An AxiosError contains the request body and headers, so it must not leave this function.
       if (signal.aborted) return { isOk: false, errorCode: 'cancelled' };
