@@ -123,6 +123,12 @@ test.each([
   expect(mockRequests).toHaveLength(1);
 });
 
+test('accepts JSON after a byte order mark, which the native text() keeps', async () => {
+  const { client, context } = await createExpoClient([{ text: '\uFEFF{"alarms":[]}' }]);
+
+  expect(await client.readAlarms(context)).toEqual({ isOk: true, value: [] });
+});
+
 test('refuses a body above 16 MB without Content-Length', async () => {
   const text = ' '.repeat(MAX_RESPONSE_BYTE_COUNT + 1);
   const { client, context } = await createExpoClient([{ text }]);

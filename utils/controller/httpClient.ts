@@ -32,7 +32,8 @@ const PASSWORD_CHALLENGE_PATTERN = /(^|,)\s*(Basic|Digest|NTLM|Negotiate)(\s|,|$
 /** Returns undefined, which no JSON text produces, if `text` is not JSON. */
 function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text);
+    // trim removes a byte order mark, which expo/fetch keeps and JSON.parse rejects.
+    return JSON.parse(text.trim());
   } catch {
     return undefined;
   }
