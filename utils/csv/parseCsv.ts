@@ -25,9 +25,10 @@ export function parseCsv(text: string, delimiter: string): CsvRow[] {
     newline: '\n',
     step({ data: cells, errors }) {
       const lastLineNumber = lineNumber + cells.join('').split('\n').length - 1;
-      if (!cells.every(isBlank)) {
-        rows.push({ cells, lineNumber, lastLineNumber, hasQuoteError: errors.length > 0 });
-      }
+      // Pasted cells do not escape ditto marks ("), so two of them enclose the cells between.
+      const hasJoinedCells = delimiter === '\t' && cells.some((cell) => cell.includes('\t'));
+      const hasQuoteError = errors.length > 0 || hasJoinedCells;
+      if (!cells.every(isBlank)) rows.push({ cells, lineNumber, lastLineNumber, hasQuoteError });
       lineNumber = lastLineNumber + 1;
     },
   });

@@ -1,12 +1,11 @@
 import { isBlank, parseCsv, type CsvRow } from '@/utils/csv/parseCsv';
 import { parseHost } from '@/utils/hosts/parseHost';
+import { hasDottedName, hasIpAddress } from '@/utils/transfer/cellPatterns';
 import { matchColumns, type ColumnIndexes } from '@/utils/transfer/columnNames';
 
 // Each is tried in turn, because a title or notes with commas mislead papaparse's own guess.
 const DELIMITERS = ['\t', ';', ','];
 const MAX_HEADER_ROW_INDEX = 30;
-const DOTTED_NAME_PATTERN = /\w\.\w/;
-const IP_ADDRESS_PATTERN = /\d\.\d+\.\d+\.\d/;
 
 export type Table = {
   /** Empty for a table of labels and hosts without a header. */
@@ -21,10 +20,6 @@ type TableResult = { isValid: true; table: Table } | { isValid: false; message: 
 
 function getFilledIndexes({ cells }: CsvRow): number[] {
   return cells.flatMap((cell, index) => (isBlank(cell) ? [] : [index]));
-}
-
-function hasMatchingCell({ cells }: CsvRow, pattern: RegExp): boolean {
-  return cells.some((cell) => pattern.test(cell));
 }
 
 function findQuoteError(rows: CsvRow[]): TableResult | null {
@@ -61,7 +56,7 @@ function findTableWithHeader(rows: CsvRow[]): TableResult | null {
 /** Keeps a table such as "IP, Password" from being read as hosts and labels. */
 function findIncompleteHeader(rows: CsvRow[]): TableResult | null {
   for (const row of rows.slice(0, MAX_HEADER_ROW_INDEX + 1)) {
-    if (getFilledIndexes(row).length < 2 || hasMatchingCell(row, DOTTED_NAME_PATTERN)) continue;
+    if (getFilledIndexes(row).length < 2 || row.cells.some(hasDottedName)) continue;
     const { label, host } = matchColumns(row.cells).columnIndexes;
     if (label === undefined && host === undefined) continue;
     const missingColumn =
@@ -81,8 +76,8 @@ function getHostScore(rows: CsvRow[], columnIndex: number): number {
   const cells = rows.map((row) => row.cells[columnIndex] ?? '');
   return (
     cells.filter((cell) => parseHost(cell).isValid).length +
-    cells.filter((cell) => DOTTED_NAME_PATTERN.test(cell)).length +
-    cells.filter((cell) => IP_ADDRESS_PATTERN.test(cell)).length
+    cells.filter(hasDottedName).length +
+    cells.filter(hasIpAddress).length
   );
 }
 
@@ -96,12 +91,9 @@ function findTwoColumnTable(rows: CsvRow[]): TableResult | null {
   const rightScore = getHostScore(rows, rightIndex);
   if (leftScore === 0 && rightScore === 0) return null;
 
-  // Above IP addresses, a row without digits is a title or a header in another language. As data,
-  // "Anlage; Adresse" would become a target with the hostname "adresse".
-  const firstDataIndex = rows.some((row) => hasMatchingCell(row, IP_ADDRESS_PATTERN))
-    ? rows.findIndex(
-        (row) => hasMatchingCell(row, /\d/) || hasMatchingCell(row, DOTTED_NAME_PATTERN),
-      )
+  // Above IP addresses, a row without digits is a title or a header in another language.
+  const firstDataIndex = rows.some(({ cells }) => cells.some(hasIpAddress))
+    ? rows.findIndex(({ cells }) => cells.some((cell) => /\d/.test(cell) || hasDottedName(cell)))
     : 0;
   const table = {
     headerCells: [],

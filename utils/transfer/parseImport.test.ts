@@ -159,6 +159,12 @@ describe('warnings', () => {
     expect(parsedImport.warnings[0].message).toContain('join lines 2 to 3');
   });
 
+  test('accepts a note of several lines without a warning', () => {
+    const { parsedImport } = parseLines('label,host,notes', 'T1,127.0.0.1,"New gearbox', 'in May"');
+
+    expect(parsedImport.warnings).toEqual([]);
+  });
+
   test('warns about a space around a password', () => {
     const { parsedImport } = parseLines('label, host, password', 'T1, 127.0.0.1, abc');
 
@@ -177,6 +183,11 @@ describe('refusals', () => {
     ['labels and serial numbers', 'turbine,serial\nT1,A1', 'Line 1 names no column of hosts'],
     ['two host columns', 'label,IP (old),IP (new)\nT1,127.0.0.1,127.0.0.2', 'more than one “IP”'],
     ['two spellings of IP', 'label,IP address,IP\nT1,127.0.0.1,127.0.0.2', 'more than one “IP”'],
+    [
+      'pasted ditto marks',
+      'label\thost\tlogin\tpassword\tnotes\nT1\t127.0.0.1\t"\t"\tNew gearbox',
+      'Line 2 has a quotation',
+    ],
     ['an unmatched quote', 'label,host\n"T1,127.0.0.1\nT2,127.0.0.2', 'Line 2 has a quotation'],
   ])('refuses %s and names the cause', (_description, text, cause) => {
     expect(parseImportText(text).message).toContain(cause);

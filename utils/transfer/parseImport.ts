@@ -1,6 +1,7 @@
 import { isBlank, type CsvRow } from '@/utils/csv/parseCsv';
 import type { FilePickResult } from '@/utils/platform/dependencies';
 import { normalizeName } from '@/utils/profiles/names';
+import { hasDottedName } from '@/utils/transfer/cellPatterns';
 import { findTable, type Table } from '@/utils/transfer/findTable';
 import { parseTargetRow, type RowIssue, type TargetRow } from '@/utils/transfer/parseTargetRow';
 
@@ -32,11 +33,11 @@ function hasTargetData({ cells }: CsvRow, usedIndexes: number[]): boolean {
   return usedIndexes.some((index) => /[\p{L}\p{N}]/u.test(cells[index] ?? ''));
 }
 
-function getWarnings({ lastLineNumber }: CsvRow, row: TargetRow): RowIssue[] {
+function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow): RowIssue[] {
   const { lineNumber, label, password } = row;
   const messages: string[] = [];
   // Ditto marks (") in consecutive rows are valid CSV for one cell that hides the rows between.
-  if (lastLineNumber > lineNumber) {
+  if (cells.some((cell) => cell.includes('\n') && hasDottedName(cell))) {
     messages.push(
       `Quotation marks join lines ${lineNumber} to ${lastLineNumber} into one row. Check that no target is missing.`,
     );
