@@ -59,6 +59,13 @@ export function downsampleSegment(segment: Segment, bucketMs: number): Segment {
   return keptPoints;
 }
 
+/** For a step line, whose codes have no order: the extremes of a bucket would omit states. */
+export function dropRepeatedValues(segment: Segment): Segment {
+  return segment.filter(
+    ({ value }, index) => value !== segment[index - 1]?.value || index === segment.length - 1,
+  );
+}
+
 function getBucketEndMs(timeMs: number, bucketMs: number): number {
   return (Math.floor(timeMs / bucketMs) + 1) * bucketMs;
 }

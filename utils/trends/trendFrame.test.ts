@@ -106,3 +106,20 @@ test('includes only the markers inside the window', () => {
 
   expect(createTestFrame([], { markers }).markers).toEqual([markers[1]]);
 });
+
+test('keeps each state of an enum that changes several times in one bucket', () => {
+  const values = [...Array(400).fill(4), 3, 2, 1, ...Array(497).fill(4)];
+
+  const [drawnValues] = getSegmentValues(createTestSeries(values, { type: 'enum' }), FULL_WINDOW);
+
+  expect(drawnValues).toEqual([4, 3, 2, 1, 4, 4]);
+});
+
+test('scales the axis to each sample in the window, drawn or not', () => {
+  // Both extremes of the first bucket precede the window, which starts at the value 90.
+  const series = createTestSeries([5, 100, 0, 90, ...Array(896).fill(5)]);
+
+  const { axis } = createTestFrame([series], { endSeconds: 903, windowMinutes: 15 }).subplots[0];
+
+  expect(axis.getFraction(90)).toBeLessThanOrEqual(1);
+});

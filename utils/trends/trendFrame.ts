@@ -1,8 +1,18 @@
-import { downsampleSegment, splitSegments, type Segment } from '@/utils/trends/downsample';
+import {
+  downsampleSegment,
+  dropRepeatedValues,
+  splitSegments,
+  type Segment,
+} from '@/utils/trends/downsample';
 import { createTimeRange, isInRange, type TimeRange } from '@/utils/trends/timeAxis';
 import { findFirstIndexFrom, type TrendSeries } from '@/utils/trends/trendSeries';
 import type { TrendSnapshot } from '@/utils/trends/trendStore';
-import { groupSeriesByUnit, HALF_TURN_DEGREES, isAngle } from '@/utils/trends/unitGroups';
+import {
+  groupSeriesByUnit,
+  HALF_TURN_DEGREES,
+  isAngle,
+  isDiscrete,
+} from '@/utils/trends/unitGroups';
 import { createValueAxis, type ValueAxis } from '@/utils/trends/valueAxis';
 import type { WriteMarker } from '@/utils/trends/writeMarker';
 
@@ -39,19 +49,16 @@ export function createTrendFrame(
 }
 
 function getVisibleSegments(series: TrendSeries, range: TimeRange, bucketMs: number): Segment[] {
-  // The bucket at the left edge is read whole, or its extremes would change with each frame.
-  const startIndex = findFirstIndexFrom(series.points, range.startMs - bucketMs);
-  const points = series.points.slice(Math.max(0, startIndex - 1));
+  const { definition, points } = series;
+  // The bucket at the left edge is read whole, or its extremes would change with each frame. The
+  // point before it lets the line reach that edge.
+  const startIndex = findFirstIndexFrom(points, range.startMs - (range.startMs % bucketMs));
   // An angle that changes by over half a turn between two samples has wrapped around.
-  const maxValueJump = isAngle(series.definition) ? HALF_TURN_DEGREES : Infinity;
+  const maxValueJump = isAngle(definition) ? HALF_TURN_DEGREES : Infinity;
 
-  return splitSegments(points, maxValueJump)
-    .map((segment) => trimSegment(downsampleSegment(segment, bucketMs), range.startMs))
-    .filter((segment) => segment.length > 0);
-}
-
-/** Keeps one point before `startMs`, so that the line reaches the left edge. */
-function trimSegment(segment: Segment, startMs: number): Segment {
-  const startIndex = findFirstIndexFrom(segment, startMs);
-  return startIndex === segment.length ? [] : segment.slice(Math.max(0, startIndex - 1));
+  return splitSegments(points.slice(Math.max(0, startIndex - 1)), maxValueJump)
+    .filter((segment) => segment.some(({ timeMs }) => timeMs >= range.startMs))
+    .map((segment) =>
+      isDiscrete(definition) ? dropRepeatedValues(segment) : downsampleSegment(segment, bucketMs),
+    );
 }
