@@ -109,6 +109,16 @@ describe('the native request', () => {
 
     expect(mockRequests[0].isCancelled).toBe(true);
   });
+
+  test('is cancelled when Content-Length exceeds 16 MB', async () => {
+    const headers = { 'Content-Length': String(MAX_RESPONSE_BYTE_COUNT + 1) };
+    const { client, context } = await createExpoClient([{ headers, isStalled: true }]);
+
+    const result = await client.readMenu(context);
+
+    expect(result).toEqual(createFailure('responseTooLarge'));
+    expect(mockRequests[0].isCancelled).toBe(true);
+  });
 });
 
 test.each([

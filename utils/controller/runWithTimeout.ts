@@ -1,6 +1,6 @@
 /**
- * Runs `task` with a signal that aborts with `signal` or after `timeoutMs`, and rejects at that
- * moment even if `task` never settles.
+ * Rejects as soon as `task` rejects, `signal` aborts or `timeoutMs` elapses. In each case it aborts
+ * the signal that it passed to `task`.
  */
 export async function runWithTimeout<Result>(
   task: (signal: AbortSignal) => Promise<Result>,
@@ -20,6 +20,9 @@ export async function runWithTimeout<Result>(
 
   try {
     return await Promise.race([task(taskController.signal), abortRejection]);
+  } catch (error) {
+    abortTask();
+    throw error;
   } finally {
     clearTimeout(timer);
     signal.removeEventListener('abort', abortTask);
