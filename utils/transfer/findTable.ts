@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { isBlank, parseCsv, type CsvRow } from '@/utils/csv/parseCsv';
 import { parseHost } from '@/utils/hosts/parseHost';
 import { hasDottedName, hasIpAddress } from '@/utils/transfer/cellPatterns';
@@ -31,26 +33,51 @@ function findQuoteError(rows: CsvRow[]): TableResult | null {
   };
 }
 
+function isHeaderRow({ cells }: CsvRow): boolean {
+  const { label, host } = matchColumns(cells).columnIndexes;
+  return label !== undefined && host !== undefined;
+}
+
+/** A row with an IP address or a port is a target, even if its label and host are column names. */
+function isRepeatedHeaderRow(row: CsvRow): boolean {
+  return !row.cells.some((cell) => /^\d/.test(cell)) && isHeaderRow(row);
+}
+
 function findTableWithHeader(rows: CsvRow[]): TableResult | null {
-  for (const [index, { cells, lineNumber }] of rows.slice(0, MAX_HEADER_ROW_INDEX + 1).entries()) {
-    const { columnIndexes, ambiguousName } = matchColumns(cells);
-    if (columnIndexes.label === undefined || columnIndexes.host === undefined) continue;
-    if (ambiguousName !== null) {
+  const header = rows.slice(0, MAX_HEADER_ROW_INDEX + 1).find(isHeaderRow);
+  if (!header) return null;
+  const { columnIndexes, ambiguousName } = matchColumns(header.cells);
+  if (ambiguousName !== null) {
+    return {
+      isValid: false,
+      message: `Line ${header.lineNumber} has more than one “${ambiguousName}” column. Rename or remove the ones that Uptower should not use.`,
+    };
+  }
+
+  const headerIndex = rows.indexOf(header);
+  const titleRows = rows.slice(0, headerIndex);
+  const dataRows: CsvRow[] = [];
+  for (const row of rows.slice(headerIndex + 1)) {
+    if (!isRepeatedHeaderRow(row)) {
+      dataRows.push(row);
+    } else if (shallow(matchColumns(row.cells).columnIndexes, columnIndexes)) {
+      titleRows.push(row);
+    } else {
       return {
         isValid: false,
-        message: `Line ${lineNumber} has more than one “${ambiguousName}” column. Rename or remove the ones that Uptower should not use.`,
+        message: `Lines ${header.lineNumber} and ${row.lineNumber} name different columns. Import one table at a time.`,
       };
     }
-    const table = {
-      headerCells: cells,
-      columnIndexes,
-      columnCount: cells.length,
-      titleRows: rows.slice(0, index),
-      dataRows: rows.slice(index + 1),
-    };
-    return findQuoteError(rows) ?? { isValid: true, table };
   }
-  return null;
+
+  const table = {
+    headerCells: header.cells,
+    columnIndexes,
+    columnCount: header.cells.length,
+    titleRows,
+    dataRows,
+  };
+  return findQuoteError(rows) ?? { isValid: true, table };
 }
 
 /** Keeps a table such as "IP, Password" from being read as hosts and labels. */

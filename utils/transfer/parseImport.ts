@@ -1,7 +1,7 @@
 import { isBlank, type CsvRow } from '@/utils/csv/parseCsv';
 import type { FilePickResult } from '@/utils/platform/dependencies';
 import { normalizeName } from '@/utils/profiles/names';
-import { hasDottedName } from '@/utils/transfer/cellPatterns';
+import { hasDottedName, hasIpAddress } from '@/utils/transfer/cellPatterns';
 import { findTable, type Table } from '@/utils/transfer/findTable';
 import { parseTargetRow, type RowIssue, type TargetRow } from '@/utils/transfer/parseTargetRow';
 
@@ -30,7 +30,7 @@ export type ImportParseResult =
   { isValid: true; parsedImport: ParsedImport } | { isValid: false; message: string };
 
 function hasTargetData({ cells }: CsvRow, usedIndexes: number[]): boolean {
-  return usedIndexes.some((index) => /[\p{L}\p{N}]/u.test(cells[index] ?? ''));
+  return cells.some(hasIpAddress) || usedIndexes.some((index) => !isBlank(cells[index] ?? ''));
 }
 
 function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow): RowIssue[] {

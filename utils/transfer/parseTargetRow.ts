@@ -15,6 +15,8 @@ import { getKeyword, type ImportField } from '@/utils/transfer/columnNames';
 import type { Table } from '@/utils/transfer/findTable';
 
 const MAX_EXCERPT_LENGTH = 48;
+const EXTRA_CELLS_MESSAGE =
+  'This row has more cells than the table has columns. Remove them, or give their columns a name.';
 
 const ROUTES_BY_KEYWORD = new Map<string, Route>([
   ['direct', 'direct'],
@@ -50,22 +52,12 @@ function formatCellError(fieldName: string, cell: string, message: string): stri
   return `${fieldName} “${getExcerpt(cell)}”: ${message}`;
 }
 
-function getLayoutError(cells: string[], { columnCount, headerCells }: Table): string | null {
-  if (!cells.slice(columnCount).every(isBlank)) {
-    return 'This row has more cells than the table has columns. Put quotation marks around a cell that contains a comma or a semicolon.';
-  }
-  if (cells.every((cell, index) => cell.trim() === headerCells[index]?.trim())) {
-    return 'This row repeats the column names.';
-  }
-  return null;
-}
-
 /** Applies the editor's rules to one row, and reports every invalid cell of it. */
 export function parseTargetRow({ cells, lineNumber }: CsvRow, table: Table): TargetRowResult {
-  const layoutError = getLayoutError(cells, table);
-  // The label is withheld, because a shifted row can have its password in that column.
-  if (layoutError)
-    return { isValid: false, issue: { lineNumber, label: '', message: layoutError } };
+  if (!cells.slice(table.columnCount).every(isBlank)) {
+    // The label is withheld, because a shifted row can have its password in that column.
+    return { isValid: false, issue: { lineNumber, label: '', message: EXTRA_CELLS_MESSAGE } };
+  }
 
   const errorMessages: string[] = [];
 
