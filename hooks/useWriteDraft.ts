@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
@@ -21,30 +21,29 @@ export type WriteDraft = {
   submit: (onValid: (value: VariableValue) => void) => void;
 };
 
-type DraftOptions = { currentValue: VariableValue | null; initialValue: VariableValue | undefined };
+type DraftOptions = {
+  currentValue: VariableValue | null;
+  restoredValue: VariableValue | undefined;
+};
 
 /** The options are read on the first render only, so a poll never changes the draft. */
 export function useWriteDraft(
   definition: VariableDefinition,
-  { currentValue, initialValue }: DraftOptions,
+  { currentValue, restoredValue }: DraftOptions,
 ): WriteDraft {
-  const resolver = useMemo(() => zodResolver(createDraftSchema(definition)), [definition]);
-  const isPrefilled = initialValue !== undefined;
+  const restoredText =
+    restoredValue === undefined ? undefined : formatDraftText(restoredValue, definition);
   const { control, formState, handleSubmit, trigger } = useForm({
-    resolver,
+    resolver: zodResolver(createDraftSchema(definition, restoredText)),
     mode: 'onChange',
-    defaultValues: {
-      newValue: isPrefilled
-        ? formatDraftText(initialValue, definition)
-        : getInitialDraftText(currentValue, definition),
-    },
+    defaultValues: { newValue: restoredText ?? getInitialDraftText(currentValue, definition) },
   });
   const { field, fieldState } = useController({ control, name: 'newValue' });
 
   // A logged value can be outside today's limits, and then needs its hint from the start.
   useEffect(() => {
-    if (isPrefilled) void trigger();
-  }, [isPrefilled, trigger]);
+    if (restoredText !== undefined) void trigger();
+  }, [restoredText, trigger]);
 
   return {
     text: field.value,

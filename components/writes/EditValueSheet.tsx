@@ -20,18 +20,22 @@ import { RESTRICTION_TEXTS } from '@/utils/writes/writeText';
 
 type EditValueSheetProps = {
   item: MenuItem;
-  /** Fills in the draft, for a restore. */
-  initialValue?: VariableValue;
+  /** A value from the write log that fills in the draft. */
+  restoredValue?: VariableValue;
   onClose: () => void;
 };
 
 /** The draft and its confirmation share one sheet, because iOS presents one modal at a time. */
-export function EditValueSheet({ item, initialValue, onClose }: EditValueSheetProps): ReactElement {
+export function EditValueSheet({
+  item,
+  restoredValue,
+  onClose,
+}: EditValueSheetProps): ReactElement {
   const { definition } = item;
   const { target } = useSession().connection;
   const restriction = useSessionStatus((status) => getWriteRestriction(definition, status));
   const { reading, isLoading } = useWriteReading(definition.id);
-  const draft = useWriteDraft(definition, { currentValue: reading.value, initialValue });
+  const draft = useWriteDraft(definition, { currentValue: reading.value, restoredValue });
   const { step, showConfirmation, returnToDraft, confirmWrite } = useWriteFlow(onClose);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 

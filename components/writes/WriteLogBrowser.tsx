@@ -96,7 +96,7 @@ export function WriteLogBrowser({ entries }: { entries: WriteRequest[] }): React
           <EditValueSheet
             key={restore.item.id}
             item={restore.item}
-            initialValue={restore.value}
+            restoredValue={restore.value}
             onClose={() => setRestore(null)}
           />
         )}

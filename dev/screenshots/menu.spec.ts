@@ -100,7 +100,7 @@ test('long names', async ({ page, preview }) => {
   await captureScreen(page, 'menu-long-level');
   await preview.getButton(/^Generator non-drive/).click();
   await captureScreen(page, 'menu-long-draft');
-  await submitDraft(page, '-123456.789012');
+  await submitDraft(page, '-1234567890.12');
   await preview.getButton('Confirm').click({ trial: true });
   await captureScreen(page, 'menu-long-confirmation');
 });

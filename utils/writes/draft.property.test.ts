@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createDefinition } from '@/tests/support/writeFixtures';
-import { parseDraftText, stepDraftText } from '@/utils/writes/draft';
+import { formatDraftText, parseDraftText, stepDraftText } from '@/utils/writes/draft';
 import { parseNumberText } from '@/utils/writes/numberText';
 
 const PARAMETERS = { seed: 6, numRuns: 500 };
@@ -67,16 +67,15 @@ describe('number parsing', () => {
     );
   });
 
-  test('refuses digit grouping for a step with fewer than 3 fraction digits', () => {
+  test.each([null, 1, 0.1, 0.01])('refuses digit grouping for a float with step %p', (step) => {
     fc.assert(
       fc.property(
-        fc.integer({ min: 1000 }),
-        fc.nat(2),
+        fc.integer({ min: 1000, max: 2_000_000 }),
         separatorArbitrary,
-        (value, fractionDigits, separator) => {
+        (value, separator) => {
           const text = value.toLocaleString('en-US').replaceAll(',', separator);
 
-          expect(parseNumberText(text, fractionDigits).isValid).toBe(false);
+          expect(parseDraftText(text, createDefinition({ step })).isValid).toBe(false);
         },
       ),
       PARAMETERS,
@@ -106,11 +105,26 @@ describe('number parsing', () => {
       .filter((character) => !/[\d.,]/.test(character));
     fc.assert(
       fc.property(fc.nat(999), characterArbitrary, fc.nat(999), (prefix, character, suffix) => {
-        expect(parseNumberText(`${prefix}${character}${suffix}`, null).isValid).toBe(false);
+        expect(parseNumberText(`${prefix}${character}${suffix}`).isValid).toBe(false);
       }),
       PARAMETERS,
     );
   });
+});
+
+test('a restore without a step gives back the same float32', () => {
+  const definition = createDefinition();
+  const floatArbitrary = fc.float({ noNaN: true, noDefaultInfinity: true });
+  fc.assert(
+    fc.property(floatArbitrary, encodingArbitrary, (oldValue, encode) => {
+      const text = formatDraftText(encode(oldValue), definition);
+
+      const { value } = parseDraftText(text, definition, text);
+
+      expect(Math.fround(value) - oldValue).toBe(0);
+    }),
+    PARAMETERS,
+  );
 });
 
 describe('step alignment', () => {

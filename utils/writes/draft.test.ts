@@ -35,7 +35,8 @@ describe('parseDraftText', () => {
     ['0.15', { min: 0.05, step: 0.1 }, 0.15],
     ['13', { type: 'int', min: 3, step: 5 }, 13],
     ['0.5', { min: 0, step: 2 ** -16 }, 0.5],
-    ['-99999999.125', {}, -99999999.125],
+    ['-99999999.25', {}, -99999999.25],
+    ['0.002', { min: 0.001, max: 0.005 }, 0.002],
     ['5', MODE, 5],
     ['false', { type: 'bool' }, false],
   ])('accepts "%s" for %j', (text, overrides, expectedValue) => {
@@ -67,6 +68,8 @@ describe('parseDraftText', () => {
     ['10.0', POWER_LIMIT, 'Enter a whole number, without a comma or point.'],
     ['2.000', { step: 1 }, 'Enter a whole number, without a comma or point.'],
     ['1,500', RAMP_RATE, 'Use at most 1 digit after the comma or point.'],
+    ['1,500', {}, 'Use at most 2 digits after the comma or point.'],
+    ['1.500', { min: 0.001, max: 2050 }, 'Use at most 2 digits after the comma or point.'],
     ['2060', POWER_LIMIT, 'Enter a value from 0 to 2050 kW.'],
     ['-10', { ...POWER_LIMIT, max: null }, 'Enter 0 kW or more.'],
     ['2060', { ...POWER_LIMIT, min: null }, 'Enter 2050 kW or less.'],
@@ -104,6 +107,7 @@ describe('stepDraftText', () => {
     ['without binary error', '0,7', 1, RAMP_RATE, '0.8'],
     ['to 0 without a sign', '-0.1', 1, { step: 0.1 }, '0.0'],
     ['by 1 without a step', '41', 1, { type: 'int' }, '42'],
+    ['to the last valid value without a step', '1', -1, { min: 0.001 }, '0.01'],
   ])('steps %s', (_description, text, direction, overrides, expectedText) => {
     const definition = createDefinition(overrides);
 

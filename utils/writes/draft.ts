@@ -28,28 +28,39 @@ export function getInitialDraftText(
   return formatDraftText(currentValue, definition);
 }
 
-function parseByType(text: string, definition: VariableDefinition): ParseResult<VariableValue> {
+function parseByType(
+  text: string,
+  definition: VariableDefinition,
+  restoredText: string | undefined,
+): ParseResult<VariableValue> {
   if (isNumeric(definition)) {
+    // The limits on digits catch typing errors, which a logged value cannot contain.
+    if (text === restoredText) return { isValid: true, value: Number(text) };
     return parseNumberText(text, getNumberRules(definition).fractionDigits);
   }
   if (text === '') return { isValid: false, hint: OPTION_HINT };
   return { isValid: true, value: definition.type === 'bool' ? text === 'true' : Number(text) };
 }
 
+/** `restoredText` is the text that "Restore previous value" filled in. */
 export function parseDraftText(
   text: string,
   definition: VariableDefinition,
+  restoredText?: string,
 ): ParseResult<VariableValue> {
-  const result = parseByType(text, definition);
+  const result = parseByType(text, definition, restoredText);
   if (!result.isValid) return result;
   const hint = validateValue(result.value, definition);
   return hint === null ? result : { isValid: false, hint };
 }
 
-export function createDraftSchema(definition: VariableDefinition): z.ZodType<ValidDraft, Draft> {
+export function createDraftSchema(
+  definition: VariableDefinition,
+  restoredText: string | undefined,
+): z.ZodType<ValidDraft, Draft> {
   return z.object({
     newValue: z.string().transform((text, context) => {
-      const result = parseDraftText(text, definition);
+      const result = parseDraftText(text, definition, restoredText);
       if (result.isValid) return result.value;
       context.addIssue({ code: 'custom', message: result.hint });
       return z.NEVER;
@@ -68,7 +79,7 @@ export function stepDraftText(
   text: string,
   { direction, definition, currentValue }: StepOptions,
 ): string {
-  const typedNumber = parseNumberText(text, null);
+  const typedNumber = parseNumberText(text);
   const startValue = typedNumber.isValid
     ? typedNumber.value
     : removeBinaryError(Number(currentValue ?? 0));

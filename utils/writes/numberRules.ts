@@ -1,3 +1,4 @@
+import { getFractionDigits } from '@/utils/variables/formatValue';
 import type { VariableDefinition } from '@/utils/variables/variable';
 
 /** A double represents each decimal number of up to 15 significant digits uniquely. */
@@ -13,8 +14,8 @@ type NumberRules = {
   step: number | null;
   /** The value from which steps count. */
   origin: number;
-  /** Null for a float without a step, which accepts any number of fraction digits. */
-  fractionDigits: number | null;
+  /** The maximum number of fraction digits in typed text. */
+  fractionDigits: number;
 };
 
 /** Maps a printed float32 such as 0.949999988 to 0.95, and leaves other values unchanged. */
@@ -38,19 +39,31 @@ export function countFractionDigits(value: number): number {
   return Math.max(0, mantissaFraction.length - Number(exponent));
 }
 
+/**
+ * The fraction digits that a range between -1 and 1 needs, such as 0.001 to 0.005. A wider range
+ * gets none from its limits, because it could contain "1,500" read as 1.5.
+ */
+function countNarrowRangeDigits(min: number | null, max: number | null): number {
+  if (min === null || max === null || min <= -1 || max >= 1) return 0;
+  return Math.max(countFractionDigits(min), countFractionDigits(max));
+}
+
 export function getNumberRules(definition: VariableDefinition): NumberRules {
   const min = definition.min === null ? null : removeBinaryError(definition.min);
   const max = definition.max === null ? null : removeBinaryError(definition.max);
-  const isInteger = definition.type === 'int';
-  if (definition.step === null || definition.step <= 0) {
-    return { min, max, step: null, origin: 0, fractionDigits: isInteger ? 0 : null };
+  if (definition.step === null) {
+    const fractionDigits = Math.max(
+      getFractionDigits(definition),
+      countNarrowRangeDigits(min, max),
+    );
+    return { min, max, step: null, origin: 0, fractionDigits };
   }
 
   const step = removeBinaryError(definition.step);
   const origin = min !== null && Math.abs(min / step) < MAX_ORIGIN_STEP_COUNT ? min : 0;
   // With min 0.05 and step 0.1, each aligned value needs the fraction digits of min.
   const fractionDigits = Math.max(countFractionDigits(step), countFractionDigits(origin));
-  return { min, max, step, origin, fractionDigits: isInteger ? 0 : fractionDigits };
+  return { min, max, step, origin, fractionDigits: definition.type === 'int' ? 0 : fractionDigits };
 }
 
 export function isInRange(value: number, { min, max }: NumberRules): boolean {
@@ -70,11 +83,11 @@ export function isAlignedToStep(value: number, { step, origin }: NumberRules): b
  */
 export function getAdjacentValue(value: number, direction: 1 | -1, rules: NumberRules): number {
   const { origin, step, fractionDigits } = rules;
-  const min = rules.min ?? -Infinity;
-  const max = rules.max ?? Infinity;
+  const scale = 10 ** fractionDigits;
   if (step === null) {
     const wholeNumber = direction === 1 ? Math.floor(value) + 1 : Math.ceil(value) - 1;
-    return Math.min(Math.max(wholeNumber, min), max);
+    if (isInRange(wholeNumber, rules)) return wholeNumber;
+    return getAdjacentValue(wholeNumber, direction, { ...rules, step: 1 / scale });
   }
 
   const countSteps = (end: number): number => {
@@ -83,9 +96,8 @@ export function getAdjacentValue(value: number, direction: 1 | -1, rules: Number
   };
   const index =
     direction === 1 ? Math.floor(countSteps(value)) + 1 : Math.ceil(countSteps(value)) - 1;
-  const minIndex = Math.ceil(countSteps(min));
-  const maxIndex = Math.floor(countSteps(max));
+  const minIndex = Math.ceil(countSteps(rules.min ?? -Infinity));
+  const maxIndex = Math.floor(countSteps(rules.max ?? Infinity));
   const adjacentValue = origin + Math.min(Math.max(index, minIndex), maxIndex) * step;
-  const scale = 10 ** (fractionDigits ?? 0);
   return Math.round(adjacentValue * scale) / scale;
 }

@@ -13,16 +13,13 @@ const MAX_TO_FIXED_DIGITS = 100;
 export type ParseResult<Value> = { isValid: true; value: Value } | { isValid: false; hint: string };
 
 /** A comma or a point is always the decimal separator, never digit grouping. */
-export function parseNumberText(
-  text: string,
-  maxFractionDigits: number | null,
-): ParseResult<number> {
+export function parseNumberText(text: string, maxFractionDigits = Infinity): ParseResult<number> {
   const [, sign, integerDigits = '', fractionDigits] = NUMBER_PATTERN.exec(text.trim()) ?? [];
   const digits = integerDigits + (fractionDigits ?? '');
   if (digits === '') return { isValid: false, hint: NUMBER_HINT };
 
   // Trailing zeros count, so that "1,500" typed for 1500 is refused instead of read as 1.5.
-  if (fractionDigits !== undefined && maxFractionDigits !== null) {
+  if (fractionDigits !== undefined) {
     if (maxFractionDigits === 0) return { isValid: false, hint: WHOLE_NUMBER_HINT };
     if (fractionDigits.length > maxFractionDigits) {
       const hint = `Use at most ${formatCount(maxFractionDigits, 'digit')} after the comma or point.`;
@@ -39,9 +36,9 @@ export function parseNumberText(
 }
 
 /** Text for the input field. It removes binary error, but never rounds `value` to its step. */
-export function formatNumberText(value: number, minFractionDigits: number | null): string {
+export function formatNumberText(value: number, minFractionDigits: number): string {
   const decimal = removeBinaryError(value);
-  const fractionDigits = Math.max(countFractionDigits(decimal), minFractionDigits ?? 0);
+  const fractionDigits = Math.max(countFractionDigits(decimal), minFractionDigits);
   return decimal.toFixed(Math.min(fractionDigits, MAX_TO_FIXED_DIGITS));
 }
 
