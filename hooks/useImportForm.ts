@@ -11,7 +11,7 @@ import {
   type ImportDefaults,
   type MissingFields,
 } from '@/utils/transfer/importDefaults';
-import type { ParsedImport } from '@/utils/transfer/parseImport';
+import type { ParsedImport } from '@/utils/transfer/parseTable';
 import { planImport, type ImportPlan } from '@/utils/transfer/planImport';
 
 type ImportForm = {

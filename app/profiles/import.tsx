@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ImportPreview } from '@/components/import/ImportPreview';
 import { ImportSource } from '@/components/import/ImportSource';
 import { INITIAL_IMPORT_DEFAULTS, type ImportDefaults } from '@/utils/transfer/importDefaults';
-import type { ParsedImport } from '@/utils/transfer/parseImport';
+import type { ParsedImport } from '@/utils/transfer/parseTable';
 
 // Both steps share one route, because a list can hold passwords and so cannot be a route parameter.
 export default function ImportRoute(): ReactElement {

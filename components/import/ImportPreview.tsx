@@ -18,7 +18,7 @@ import { getSaveErrorAdvice } from '@/utils/profiles/saveError';
 import { formatCount } from '@/utils/text/formatCount';
 import type { ImportDefaults } from '@/utils/transfer/importDefaults';
 import { getImportButtonLabel } from '@/utils/transfer/importText';
-import type { ParsedImport } from '@/utils/transfer/parseImport';
+import type { ParsedImport } from '@/utils/transfer/parseTable';
 import type { PreviewItem } from '@/utils/transfer/previewItems';
 
 const SAVE_ERROR_TITLE = 'Nothing was imported';

@@ -19,8 +19,8 @@ import {
   parseImportFile,
   parseImportText,
   type ImportParseResult,
-  type ParsedImport,
 } from '@/utils/transfer/parseImport';
+import type { ParsedImport } from '@/utils/transfer/parseTable';
 
 type SourceError = { source: 'text' | 'file'; message: string };
 

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useSettings } from '@/hooks/useSettings';
 import { formatCount } from '@/utils/text/formatCount';
 import { formatPlanSize, getImportNotes } from '@/utils/transfer/importText';
-import type { ParsedImport } from '@/utils/transfer/parseImport';
+import type { ParsedImport } from '@/utils/transfer/parseTable';
 import type { ImportPlan } from '@/utils/transfer/planImport';
 
 type ImportSummaryProps = { parsedImport: ParsedImport; plan: ImportPlan };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import type { RowIssue } from '@/utils/transfer/parseTargetRow';
+import type { RowIssue } from '@/utils/transfer/parseTable';
 
 type PreviewIssueRowProps = { issue: RowIssue; color: 'danger' | 'warning' };
 

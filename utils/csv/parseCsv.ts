@@ -14,6 +14,11 @@ export function isBlank(cell: string): boolean {
   return cell.trim() === '';
 }
 
+/** Returns an empty string if `row` has no such column. */
+export function getCell(row: CsvRow, columnIndex: number | undefined): string {
+  return columnIndex === undefined ? '' : (row.cells[columnIndex] ?? '');
+}
+
 /** Omits rows whose cells are all blank. */
 export function parseCsv(text: string, delimiter: string): CsvRow[] {
   const rows: CsvRow[] = [];

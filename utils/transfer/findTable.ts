@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { isBlank, parseCsv, type CsvRow } from '@/utils/csv/parseCsv';
+import { getCell, isBlank, parseCsv, type CsvRow } from '@/utils/csv/parseCsv';
 import { parseHost } from '@/utils/hosts/parseHost';
 import { hasDottedName, hasIpAddress } from '@/utils/transfer/cellPatterns';
 import { matchColumns, type ColumnIndexes } from '@/utils/transfer/columnNames';
@@ -100,7 +100,7 @@ function findIncompleteHeader(rows: CsvRow[]): TableResult | null {
 
 /** A label such as "WTG01" is a valid hostname too, so dots and IP addresses add to the score. */
 function getHostScore(rows: CsvRow[], columnIndex: number): number {
-  const cells = rows.map((row) => row.cells[columnIndex] ?? '');
+  const cells = rows.map((row) => getCell(row, columnIndex));
   return (
     cells.filter((cell) => parseHost(cell).isValid).length +
     cells.filter(hasDottedName).length +

@@ -1,6 +1,6 @@
 import { MAX_TARGET_COUNT } from '@/utils/profiles/profile';
 import { formatCount } from '@/utils/text/formatCount';
-import type { ParsedImport } from '@/utils/transfer/parseImport';
+import type { ParsedImport } from '@/utils/transfer/parseTable';
 import type { ImportPlan } from '@/utils/transfer/planImport';
 
 const MAX_LISTED_ITEM_COUNT = 10;

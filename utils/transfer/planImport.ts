@@ -1,8 +1,8 @@
 import { appendSuffix, createUniqueName, getNameKey } from '@/utils/profiles/names';
 import { MAX_TARGET_COUNT, type NewProfile, type NewTarget } from '@/utils/profiles/profile';
 import type { ImportDefaults } from '@/utils/transfer/importDefaults';
-import type { ParsedImport } from '@/utils/transfer/parseImport';
-import type { RowIssue, TargetRow } from '@/utils/transfer/parseTargetRow';
+import type { ParsedImport, RowIssue } from '@/utils/transfer/parseTable';
+import type { TargetRow } from '@/utils/transfer/parseTargetRow';
 
 /** `requestedName` differs from `name` if another profile already has it. */
 export type PlannedProfile = NewProfile & { requestedName: string };

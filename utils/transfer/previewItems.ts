@@ -1,6 +1,6 @@
 import type { NewTarget } from '@/utils/profiles/profile';
 import { formatCount } from '@/utils/text/formatCount';
-import type { RowIssue } from '@/utils/transfer/parseTargetRow';
+import type { RowIssue } from '@/utils/transfer/parseTable';
 import type { ImportPlan, PlannedProfile } from '@/utils/transfer/planImport';
 
 type PreviewRow =
