@@ -5,7 +5,8 @@ import type { VariableDefinition, VariableValue } from '@/utils/variables/variab
 const SECOND_READ_DELAY_MS = 1000;
 const FLOAT32_EPSILON = 2 ** -23;
 
-type ReadBack = { status: 'matched' | 'mismatched'; value: VariableValue } | { status: 'failed' };
+type ReadBack =
+  { status: 'matched' | 'stale' | 'failed' } | { status: 'mismatched'; value: VariableValue };
 
 function matchesRequest(
   value: VariableValue,
@@ -32,25 +33,30 @@ function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
   });
 }
 
+async function readAndCompare(
+  connection: Connection,
+  definition: VariableDefinition,
+  requestedValue: VariableValue,
+): Promise<ReadBack> {
+  const read = await connection.readVariable(definition.id);
+  if (!read.isOk) return { status: 'failed' };
+  const { value, isStale } = read.value;
+  if (value === null) return { status: 'failed' };
+  // A stale sample can predate the write, so it is no evidence of a match or of a mismatch.
+  if (isStale) return { status: 'stale' };
+  if (matchesRequest(value, requestedValue, definition)) return { status: 'matched' };
+  return { status: 'mismatched', value };
+}
+
 /** Checks that the controller reports `requestedValue` after it has accepted a write. */
 export async function readBackValue(
   connection: Connection,
   definition: VariableDefinition,
   requestedValue: VariableValue,
 ): Promise<ReadBack> {
-  const firstRead = await connection.readVariable(definition.id);
-  const firstValue = firstRead.isOk ? firstRead.value.value : null;
-  if (firstValue === null) return { status: 'failed' };
-  if (matchesRequest(firstValue, requestedValue, definition)) {
-    return { status: 'matched', value: firstValue };
-  }
+  const firstReadBack = await readAndCompare(connection, definition, requestedValue);
+  if (firstReadBack.status === 'matched' || firstReadBack.status === 'failed') return firstReadBack;
 
   await waitForDelay(SECOND_READ_DELAY_MS, connection.signal);
-  const secondRead = await connection.readVariable(definition.id);
-  if (!secondRead.isOk) return { status: 'failed' };
-  const { value, isStale } = secondRead.value;
-  if (value === null) return { status: 'failed' };
-  if (matchesRequest(value, requestedValue, definition)) return { status: 'matched', value };
-  // A stale sample can predate the write, so it is no evidence of a mismatch.
-  return isStale ? { status: 'failed' } : { status: 'mismatched', value };
+  return readAndCompare(connection, definition, requestedValue);
 }

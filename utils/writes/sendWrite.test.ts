@@ -92,6 +92,7 @@ describe('the read-back', () => {
   test.each([
     ['times out', { droppedPaths: ['/variables'] }],
     ['has bad quality', { badQualityVariableIds: [POWER_LIMIT_ID] }],
+    ['matches but is stale', { staleQualityVariableIds: [POWER_LIMIT_ID] }],
     ['differs and is stale', { writeFault: 'clamp', staleQualityVariableIds: [POWER_LIMIT_ID] }],
   ])('gives the result timeout when it %s', async (_description, faults) => {
     const context = await createWriterContext();

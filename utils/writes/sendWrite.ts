@@ -47,6 +47,7 @@ export async function sendWrite(
       return createResult('ok', message);
     case 'mismatched':
       return { result, message, mismatchedReadBack: formatExactValue(readBack.value, definition) };
+    case 'stale':
     case 'failed':
       return createResult(
         'timeout',
