@@ -26,7 +26,12 @@ type TargetCardProps = {
 export function TargetCard({ index, isExpanded, onToggle, menu }: TargetCardProps): ReactElement {
   const { control } = useProfileForm();
   // Names match by prefix, so targets.10 notifies targets.1. With compute, equal values are skipped.
-  const target = useWatch({ control, name: `targets.${index}`, compute: (values) => values });
+  // The form mutates `values` in place, so only a copy can differ from the next values.
+  const target = useWatch({
+    control,
+    name: `targets.${index}`,
+    compute: (values) => ({ ...values }),
+  });
   const { errors } = useFormState({
     control,
     name: TARGET_FIELD_NAMES.map((name) => `targets.${index}.${name}` as const),

@@ -194,6 +194,16 @@ describe('Test connection', () => {
     expect(screen.queryByText('Read-write access')).toBeNull();
   });
 
+  test('contacts the host that was typed into a duplicated target', async () => {
+    await renderEditor(context);
+    await chooseAction('WTG 01', 'Duplicate');
+    await enterText('Host', '127.0.0.9');
+
+    await pressButton('Test connection');
+
+    expect(new URL(context.network.requests[0].url).hostname).toBe('127.0.0.9');
+  });
+
   test.each(['Cancel', 'Go back'])('aborts its request on "%s"', async (buttonName) => {
     await renderEditor(context, { targets: [NO_SERVER_TARGET] });
     await pressButton('Test connection');
