@@ -13,10 +13,9 @@ function matchesRequest(
   requestedValue: VariableValue,
   { type }: VariableDefinition,
 ): boolean {
-  if (type !== 'float' || typeof value !== 'number' || typeof requestedValue !== 'number') {
-    return value === requestedValue;
-  }
-  return Math.abs(value - requestedValue) <= Math.abs(requestedValue) * FLOAT32_EPSILON;
+  // A controller can report a bool as 0 or 1, so all types are compared as numbers.
+  const tolerance = type === 'float' ? Math.abs(Number(requestedValue)) * FLOAT32_EPSILON : 0;
+  return Math.abs(Number(value) - Number(requestedValue)) <= tolerance;
 }
 
 /** Resolves early when `signal` aborts, so that no timer outlives the session. */

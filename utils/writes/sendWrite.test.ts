@@ -89,6 +89,21 @@ describe('the read-back', () => {
     expect(outcome.entry).toMatchObject({ result: 'ok', mismatchedReadBack: expectedMismatch });
   });
 
+  test('of 0 matches a request of false', async () => {
+    const context = await createWriterContext();
+    const variableId = 'WYAW.AutoEna';
+    context.simulator.setValue(variableId, 0);
+    overrideResponse(context, '/write', () => Response.json({ result: 'ok' }));
+
+    const outcome = await completeWrite(context, {
+      variableId,
+      newValue: false,
+      hasSeenChange: true,
+    });
+
+    expect(outcome.entry).toMatchObject({ result: 'ok', mismatchedReadBack: null });
+  });
+
   test.each([
     ['times out', { droppedPaths: ['/variables'] }],
     ['has bad quality', { badQualityVariableIds: [POWER_LIMIT_ID] }],
