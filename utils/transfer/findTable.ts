@@ -14,6 +14,8 @@ export type Table = {
   headerCells: string[];
   columnIndexes: ColumnIndexes;
   columnCount: number;
+  /** Where it is true, a host without a dot is more likely a note, such as DHCP or TBD. */
+  hasIpAddresses: boolean;
   titleRows: CsvRow[];
   dataRows: CsvRow[];
 };
@@ -22,6 +24,10 @@ type TableResult = { isValid: true; table: Table } | { isValid: false; message: 
 
 function getFilledIndexes({ cells }: CsvRow): number[] {
   return cells.flatMap((cell, index) => (isBlank(cell) ? [] : [index]));
+}
+
+function hasIpAddresses(rows: CsvRow[]): boolean {
+  return rows.some(({ cells }) => cells.some(hasIpAddress));
 }
 
 function findQuoteError(rows: CsvRow[]): TableResult | null {
@@ -74,6 +80,7 @@ function findTableWithHeader(rows: CsvRow[]): TableResult | null {
     headerCells: header.cells,
     columnIndexes,
     columnCount: header.cells.length,
+    hasIpAddresses: hasIpAddresses(dataRows),
     titleRows,
     dataRows,
   };
@@ -119,7 +126,7 @@ function findTwoColumnTable(rows: CsvRow[]): TableResult | null {
   if (leftScore === 0 && rightScore === 0) return null;
 
   // Above IP addresses, a row without digits is a title or a header in another language.
-  const firstDataIndex = rows.some(({ cells }) => cells.some(hasIpAddress))
+  const firstDataIndex = hasIpAddresses(rows)
     ? rows.findIndex(({ cells }) => cells.some((cell) => /\d/.test(cell) || hasDottedName(cell)))
     : 0;
   const table = {
@@ -129,6 +136,7 @@ function findTwoColumnTable(rows: CsvRow[]): TableResult | null {
         ? { host: leftIndex, label: rightIndex }
         : { label: leftIndex, host: rightIndex },
     columnCount: rightIndex + 1,
+    hasIpAddresses: hasIpAddresses(rows),
     titleRows: rows.slice(0, firstDataIndex),
     dataRows: rows.slice(firstDataIndex),
   };

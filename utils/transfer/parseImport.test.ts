@@ -61,6 +61,10 @@ describe('table layout', () => {
     expect(getTargets(parseLines('wtg01.lan,WTG01'))).toEqual([['WTG01', 'wtg01.lan']]);
   });
 
+  test('reads words as hostnames in a list without IP addresses', () => {
+    expect(getTargets(parseLines('WTG 01,plc01'))).toEqual([['WTG 01', 'plc01']]);
+  });
+
   test('reads a headerless row whose label is a column name as a target', () => {
     expect(getTargets(parseLines('Turbine,127.0.0.1'))).toEqual([['Turbine', '127.0.0.1']]);
   });
@@ -133,6 +137,17 @@ describe('invalid rows', () => {
     expect(parsedImport.invalidRows[0].message).toMatch(/^An IP address .*\nThe port /);
   });
 
+  test.each([
+    ['under IP address', 'WTG,IP address'],
+    ['without a header', 'T0,127.0.0.9'],
+  ])('reports a word in place of an address %s', (_description, firstLine) => {
+    const { parsedImport } = parseLines(firstLine, 'T1,127.0.0.1', 'T2,DHCP');
+
+    expect(parsedImport.invalidRows).toMatchObject([
+      { label: 'T2', message: expect.stringContaining('not an IP address') },
+    ]);
+  });
+
   test('reports a target that is shifted into ignored columns', () => {
     const { parsedImport } = parseLines('label,host,type,notes', ',,T1,127.0.0.1');
 
@@ -171,6 +186,14 @@ describe('warnings', () => {
     const { parsedImport } = parseLines('label,host,notes', 'T1,127.0.0.1,"New gearbox', 'in May"');
 
     expect(parsedImport.warnings).toEqual([]);
+  });
+
+  test('warns about a word among the IP addresses of a Host column', () => {
+    const { parsedImport } = parseLines('label,host', 'T1,127.0.0.1', 'T2,TBD');
+
+    expect(parsedImport.warnings).toMatchObject([
+      { label: 'T2', message: expect.stringContaining('used as a hostname') },
+    ]);
   });
 
   test('warns about a space around a password', () => {

@@ -23,14 +23,17 @@ function hasTargetData({ cells }: CsvRow, usedIndexes: number[]): boolean {
   return cells.some(hasIpAddress) || usedIndexes.some((index) => !isBlank(cells[index] ?? ''));
 }
 
-function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow): RowIssue[] {
-  const { lineNumber, label, password } = row;
+function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow, table: Table): RowIssue[] {
+  const { lineNumber, label, host, password } = row;
   const messages: string[] = [];
   // Ditto marks (") in consecutive rows are valid CSV for one cell that hides the rows between.
   if (cells.some((cell) => cell.includes('\n') && hasDottedName(cell))) {
     messages.push(
       `Quotation marks join lines ${lineNumber} to ${lastLineNumber} into one row. Check that no target is missing.`,
     );
+  }
+  if (table.hasIpAddresses && !hasDottedName(host)) {
+    messages.push(`“${host}” is used as a hostname. Check that it is not a note.`);
   }
   if (password !== null && password !== password.trim()) {
     messages.push('The password starts or ends with a space, which counts as part of it.');
@@ -80,7 +83,7 @@ export function parseTable(table: Table): ParsedImport {
     const result = parseTargetRow(csvRow, table);
     if (result.isValid) {
       parsedImport.rows.push(result.row);
-      parsedImport.warnings.push(...getWarnings(csvRow, result.row));
+      parsedImport.warnings.push(...getWarnings(csvRow, result.row, table));
     } else {
       parsedImport.invalidRows.push({
         lineNumber,

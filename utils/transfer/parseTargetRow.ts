@@ -10,11 +10,14 @@ import {
   portTextSchema,
   profileNameSchema,
 } from '@/utils/profiles/profileFields';
+import { hasDottedName } from '@/utils/transfer/cellPatterns';
 import { getKeyword, type ImportField } from '@/utils/transfer/columnNames';
 import type { Table } from '@/utils/transfer/findTable';
 
 const EXTRA_CELLS_MESSAGE =
   'This row has more cells than the table has columns. Remove them, or give their columns a name.';
+const NOT_AN_ADDRESS_MESSAGE =
+  'The address is not an IP address. If it is a hostname, name its column “Host”.';
 
 const ROUTES_BY_KEYWORD = new Map<string, Route>([
   ['direct', 'direct'],
@@ -36,6 +39,13 @@ export type TargetRow = {
 
 /** `message` is user text. It quotes no cell, because a misplaced cell can be a password. */
 type TargetRowResult = { isValid: true; row: TargetRow } | { isValid: false; message: string };
+
+function requiresDottedHost({ hasIpAddresses, headerCells, columnIndexes }: Table): boolean {
+  const isNamedHost = headerCells.some(
+    (cell, index) => index === columnIndexes.host && /host/i.test(cell),
+  );
+  return hasIpAddresses && !isNamedHost;
+}
 
 /** Applies the editor's rules to one row, and reports every invalid cell of it. */
 export function parseTargetRow(csvRow: CsvRow, table: Table): TargetRowResult {
@@ -78,7 +88,11 @@ export function parseTargetRow(csvRow: CsvRow, table: Table): TargetRowResult {
 
   const label = parseField('label', labelSchema);
   const address = parseHost(getText('host'));
-  if (!address.isValid) errorMessages.push(address.message);
+  if (!address.isValid) {
+    errorMessages.push(address.message);
+  } else if (!hasDottedName(address.host) && requiresDottedHost(table)) {
+    errorMessages.push(NOT_AN_ADDRESS_MESSAGE);
+  }
   const port = parsePortField(address.isValid ? address.port : null);
   const route = parseRouteField();
   const login = parseOptionalField('login', loginSchema);
