@@ -124,6 +124,13 @@ function findTwoColumnTable(rows: CsvRow[]): TableResult | null {
   const leftScore = getHostScore(rows, leftIndex);
   const rightScore = getHostScore(rows, rightIndex);
   if (leftScore === 0 && rightScore === 0) return null;
+  const columnIndexes =
+    leftScore > rightScore
+      ? { host: leftIndex, label: rightIndex }
+      : { label: leftIndex, host: rightIndex };
+  // One value beside every host is a password or a subnet mask, not a label.
+  const distinctLabels = new Set(rows.map((row) => getCell(row, columnIndexes.label)));
+  if (rows.length > 1 && distinctLabels.size === 1) return null;
 
   // Above IP addresses, a row without digits is a title or a header in another language.
   const firstDataIndex = hasIpAddresses(rows)
@@ -131,10 +138,7 @@ function findTwoColumnTable(rows: CsvRow[]): TableResult | null {
     : 0;
   const table = {
     headerCells: [],
-    columnIndexes:
-      leftScore > rightScore
-        ? { host: leftIndex, label: rightIndex }
-        : { label: leftIndex, host: rightIndex },
+    columnIndexes,
     columnCount: rightIndex + 1,
     hasIpAddresses: hasIpAddresses(rows),
     titleRows: rows.slice(0, firstDataIndex),

@@ -211,6 +211,7 @@ describe('refusals', () => {
     ['prose', 'Addresses follow tomorrow', 'No table was found'],
     ['three columns without a header', 'T1,127.0.0.1,admin', 'No table was found'],
     ['hosts and passwords', 'ip,password\n127.0.0.1,abc', 'Line 1 names no column of labels'],
+    ['hosts and passwords without a header', '127.0.0.1,abc\n127.0.0.2,abc', 'No table was found'],
     ['labels and serial numbers', 'turbine,serial\nT1,A1', 'Line 1 names no column of hosts'],
     ['two host columns', 'label,IP (old),IP (new)\nT1,127.0.0.1,127.0.0.2', 'more than one “IP”'],
     ['two spellings of IP', 'label,IP address,IP\nT1,127.0.0.1,127.0.0.2', 'more than one “IP”'],
