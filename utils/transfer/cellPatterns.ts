@@ -7,3 +7,10 @@ export function hasIpAddress(cell: string): boolean {
 export function hasDottedName(cell: string): boolean {
   return /\w\.\w/.test(cell);
 }
+
+/** True for text that stands for a value kept elsewhere, such as a dash, a mask or a ditto mark. */
+export function isPlaceholder(cell: string): boolean {
+  return /^([-–—"*•?]+|#?n\/a|#ref!|tb[cd]|ditto|same|(same as|see) .+|as above)$/i.test(
+    cell.trim(),
+  );
+}

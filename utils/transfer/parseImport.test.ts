@@ -105,6 +105,15 @@ describe('cells', () => {
     expect(parsedImport.rows[0].route).toBe(route);
   });
 
+  test.each(['-', '********', 'n/a', '#REF!', 'Same as above', 'see KeePass'])(
+    'reads the placeholder %j as a missing password',
+    (cell) => {
+      const { parsedImport } = parseLines('label,host,password', `T1,127.0.0.1,${cell}`);
+
+      expect(parsedImport.rows[0].password).toBeNull();
+    },
+  );
+
   test.each([' a  b ', "'=x", 'e\u0301'])('keeps the password %j unchanged', (password) => {
     const { parsedImport } = parseLines('label,host,password', `T1,127.0.0.1,${password}`);
 
@@ -194,6 +203,12 @@ describe('warnings', () => {
     expect(parsedImport.warnings).toMatchObject([
       { label: 'T2', message: expect.stringContaining('used as a hostname') },
     ]);
+  });
+
+  test('warns about a ditto mark as the login', () => {
+    const { parsedImport } = parseLines('label,host,login', 'T1,127.0.0.1,""""');
+
+    expect(parsedImport.warnings[0].message).toContain('used as the login');
   });
 
   test('warns about a space around a password', () => {

@@ -1,7 +1,7 @@
 import { getCell, isBlank, type CsvRow } from '@/utils/csv/parseCsv';
 import { getNameKey, normalizeName } from '@/utils/profiles/names';
 import { MAX_NAME_LENGTH } from '@/utils/profiles/profile';
-import { hasDottedName, hasIpAddress } from '@/utils/transfer/cellPatterns';
+import { hasDottedName, hasIpAddress, isPlaceholder } from '@/utils/transfer/cellPatterns';
 import type { Table } from '@/utils/transfer/findTable';
 import { parseTargetRow, type TargetRow } from '@/utils/transfer/parseTargetRow';
 
@@ -24,7 +24,7 @@ function hasTargetData({ cells }: CsvRow, usedIndexes: number[]): boolean {
 }
 
 function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow, table: Table): RowIssue[] {
-  const { lineNumber, label, host, password } = row;
+  const { lineNumber, label, host, login, password } = row;
   const messages: string[] = [];
   // Ditto marks (") in consecutive rows are valid CSV for one cell that hides the rows between.
   if (cells.some((cell) => cell.includes('\n') && hasDottedName(cell))) {
@@ -34,6 +34,9 @@ function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow, table: T
   }
   if (table.hasIpAddresses && !hasDottedName(host)) {
     messages.push(`“${host}” is used as a hostname. Check that it is not a note.`);
+  }
+  if (login !== null && isPlaceholder(login)) {
+    messages.push(`“${login}” is used as the login. Check that it is not a note.`);
   }
   if (password !== null && password !== password.trim()) {
     messages.push('The password starts or ends with a space, which counts as part of it.');

@@ -10,7 +10,7 @@ import {
   portTextSchema,
   profileNameSchema,
 } from '@/utils/profiles/profileFields';
-import { hasDottedName } from '@/utils/transfer/cellPatterns';
+import { hasDottedName, isPlaceholder } from '@/utils/transfer/cellPatterns';
 import { getKeyword, type ImportField } from '@/utils/transfer/columnNames';
 import type { Table } from '@/utils/transfer/findTable';
 
@@ -25,7 +25,7 @@ const ROUTES_BY_KEYWORD = new Map<string, Route>([
   ['parknetwork', 'park'],
 ]);
 
-/** A null field is blank in the source, and the preview asks for it. */
+/** A null field is missing from the source, and the preview asks for it. */
 export type TargetRow = {
   lineNumber: number;
   label: string;
@@ -97,7 +97,8 @@ export function parseTargetRow(csvRow: CsvRow, table: Table): TargetRowResult {
   const route = parseRouteField();
   const login = parseOptionalField('login', loginSchema);
   const profileName = parseOptionalField('profile', profileNameSchema);
-  const password = isBlank(getText('password')) ? null : getText('password');
+  const passwordText = getText('password');
+  const password = isBlank(passwordText) || isPlaceholder(passwordText) ? null : passwordText;
 
   if (label === null || !address.isValid || errorMessages.length > 0) {
     return { isValid: false, message: errorMessages.join('\n') };
