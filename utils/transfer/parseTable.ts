@@ -19,8 +19,8 @@ export type ParsedImport = {
   ignoredColumnNames: string[];
 };
 
-function hasTargetData({ cells }: CsvRow, usedIndexes: number[]): boolean {
-  return cells.some(hasIpAddress) || usedIndexes.some((index) => !isBlank(cells[index] ?? ''));
+function hasTargetData(row: CsvRow, { columnIndexes: { label, host } }: Table): boolean {
+  return !isBlank(getCell(row, label) + getCell(row, host)) || row.cells.some(hasIpAddress);
 }
 
 function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow, table: Table): RowIssue[] {
@@ -42,6 +42,19 @@ function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow, table: T
     messages.push('The password starts or ends with a space, which counts as part of it.');
   }
   return messages.map((message) => ({ lineNumber, label, message }));
+}
+
+/** A cell that is merged over several rows has its text in the first of them only. */
+function fillBlankCells(rows: CsvRow[], columnIndex: number | undefined): CsvRow[] {
+  let text = '';
+  return rows.map((row) => {
+    const cell = getCell(row, columnIndex);
+    if (!isBlank(cell)) text = cell;
+    return {
+      ...row,
+      cells: row.cells.map((other, index) => (index === columnIndex ? text : other)),
+    };
+  });
 }
 
 function getLabelStem(label: string): string {
@@ -77,9 +90,9 @@ export function parseTable(table: Table): ParsedImport {
       .map(normalizeName),
   };
 
-  for (const csvRow of table.dataRows) {
+  for (const csvRow of fillBlankCells(table.dataRows, table.columnIndexes.profile)) {
     const { lineNumber } = csvRow;
-    if (!hasTargetData(csvRow, usedIndexes)) {
+    if (!hasTargetData(csvRow, table)) {
       parsedImport.skippedLineNumbers.push(lineNumber);
       continue;
     }

@@ -43,8 +43,23 @@ test('groups rows by profile name, ignoring letter case', () => {
   ]);
 });
 
-test('adds rows without a profile name to the profile that the default names', () => {
-  const plan = createPlan(['site,label,host', 'Hill,T1,127.0.0.1', ',T2,127.0.0.2']);
+test('applies a merged profile cell to the rows below it, also from an invalid row', () => {
+  const plan = createPlan([
+    'site,label,host',
+    'Dale,T1,127.0.0.1',
+    ',T2,127.0.0.2',
+    'Moor,T1,',
+    ',T2,127.0.1.2',
+  ]);
+
+  expect(getProfileSizes(plan)).toEqual([
+    ['Dale', 2],
+    ['Moor', 1],
+  ]);
+});
+
+test('adds rows above the first profile name to the profile that the default names', () => {
+  const plan = createPlan(['site,label,host', ',T1,127.0.0.1', 'Hill,T2,127.0.0.2']);
 
   expect(getProfileSizes(plan)).toEqual([['Hill', 2]]);
 });
