@@ -1,8 +1,8 @@
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/components/shell/registerApp';
 import { addDemoProfileOnce } from '@/dev/demoProfile';
+import { getBundleHost } from '@/dev/getBundleHost';
 import { createBrowserDependencies } from '@/dev/preview/browserDependencies';
 import { loadCanvasKit } from '@/dev/preview/loadCanvasKit';
 import { createDeviceDependencies } from '@/utils/platform/deviceDependencies';
@@ -13,12 +13,7 @@ const dependencies = isBrowser ? createBrowserDependencies() : createDeviceDepen
 const services = createServices(dependencies);
 
 // The simulator runs on the computer that serves the bundle.
-const bundleUrl = isBrowser ? location.href : `http://${Constants.expoConfig?.hostUri}`;
-void addDemoProfileOnce(
-  services.profileStore,
-  dependencies.keyValueStore,
-  new URL(bundleUrl).hostname,
-);
+void addDemoProfileOnce(services.profileStore, dependencies.keyValueStore, getBundleHost());
 
 if (isBrowser) void loadCanvasKit().then(() => registerApp(services));
 else registerApp(services);
