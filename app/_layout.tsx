@@ -1,8 +1,9 @@
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { CrashScreen } from '@/components/shell/CrashScreen';
+import { RootStack } from '@/components/shell/RootStack';
 import { StartupGate } from '@/components/shell/StartupGate';
 
 // Keeps the Profiles list at the bottom of the stack, so each other screen can go back.
@@ -20,7 +21,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <StartupGate>
-        <Stack screenOptions={{ headerShown: false }} />
+        <RootStack />
       </StartupGate>
     </AppProviders>
   );

@@ -15,7 +15,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const [toastStore] = useState(createToastStore);
 
-  // The root view is visible behind screen transitions and while the phone rotates.
+  // The root view is visible while the phone rotates.
   useEffect(() => void SystemUI.setBackgroundColorAsync(theme.colors.background), [theme]);
 
   return (
