@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,10 +10,16 @@ import { SPACING } from '@/utils/theme/tokens';
 type ScreenHeaderProps = { title: string; trailing?: ReactNode };
 
 export function ScreenHeader({ title, trailing }: ScreenHeaderProps): ReactElement {
-  const router = useRouter();
+  const navigation = useNavigation();
+
+  function closeScreen(): void {
+    // The second tap of a double tap would also close the screen below, which can end a session.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <View style={styles.header}>
-      <IconButton icon={ChevronLeft} label="Go back" onPress={router.back} />
+      <IconButton icon={ChevronLeft} label="Go back" onPress={closeScreen} />
       <Text role="heading" size="title" weight="semibold" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
