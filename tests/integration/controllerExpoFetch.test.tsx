@@ -152,7 +152,7 @@ test.each([
 ])('reports a timeout %s as noResponse', async (_description, responses) => {
   const { client, context } = await createExpoClient(responses);
 
-  const result = client.readMenu(context);
+  const result = client.readAlarms(context);
   await jest.advanceTimersByTimeAsync(3000);
 
   expect(await result).toEqual(createFailure('noResponse'));

@@ -26,6 +26,9 @@ import { splitVariableIds } from '@/utils/controller/splitVariableIds';
 
 const VARIABLES_PATH = '/variables';
 
+// A menu can have several megabytes, which a park link does not carry within the request timeout.
+const MENU_BODY_TIMEOUT_MS = 120_000;
+
 // Routers and web servers ask for a password with these schemes; a controller uses Bearer.
 const PASSWORD_CHALLENGE_PATTERN = /(^|,)\s*(Basic|Digest|NTLM|Negotiate)(\s|,|$)/i;
 
@@ -111,7 +114,12 @@ function createHttpClient(sendRequest: SendRequest, address: ControllerAddress):
     },
 
     async readMenu(context) {
-      const result = await sendRequest(address, { method: 'GET', path: '/menu', ...context });
+      const result = await sendRequest(address, {
+        method: 'GET',
+        path: '/menu',
+        bodyTimeoutMs: MENU_BODY_TIMEOUT_MS,
+        ...context,
+      });
       return parseResult(result, menuResponseSchema);
     },
 

@@ -89,6 +89,26 @@ test('aborts a request after the current requestTimeoutMs', async () => {
   expect(requests[0].finishedAtMs - requests[0].sentAtMs).toBe(7000);
 });
 
+test.each([
+  ['readMenu', 119_000, { isOk: true }],
+  ['readMenu', 121_000, createFailure('noResponse')],
+  ['readAlarms', 4000, createFailure('noResponse')],
+])('%s maps a body that takes %d ms to %j', async (methodName, delayMs, expected) => {
+  const body = new ReadableStream({
+    async start(controller) {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      controller.enqueue(Buffer.from('{"nodes":[],"variables":[],"alarms":[]}'));
+      controller.close();
+    },
+  });
+  const { client } = await createTestClient(() => new Response(body));
+
+  const result = client[methodName](REQUEST_CONTEXT);
+  await jest.advanceTimersByTimeAsync(delayMs);
+
+  expect(await result).toMatchObject(expected);
+});
+
 test("aborts a request with the caller's signal", async () => {
   const { client, requests } = await createTestClient(createPendingPromise);
   const abortController = new AbortController();

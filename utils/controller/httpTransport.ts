@@ -15,6 +15,8 @@ type HttpRequest = {
   body?: object;
   token?: string;
   signal: AbortSignal;
+  /** Replaces the request timeout once the response headers have arrived. */
+  bodyTimeoutMs?: number;
 };
 
 export type HttpResponse = {
@@ -34,6 +36,7 @@ export type SendRequest = (
 type FetchOptions = RequestInit & {
   /** Unlike axios's own signal, this can still end the download after axios has rejected. */
   downloadSignal?: AbortSignal;
+  onHeaders?: () => void;
 };
 
 export type HttpTransportOptions = { fetch: FetchFunction; settingsStore: SettingsStore };
@@ -47,17 +50,19 @@ export function formatUrl({ host, port }: ControllerAddress, path: string): stri
  * `env.fetch` and never releases it.
  */
 export function createHttpTransport({ fetch, settingsStore }: HttpTransportOptions): SendRequest {
-  function fetchResponse(
+  async function fetchResponse(
     input: URL | Request | string,
-    { downloadSignal }: FetchOptions = {},
+    { downloadSignal, onHeaders }: FetchOptions = {},
   ): Promise<Response> {
-    return fetch(input instanceof URL ? input.href : input, {
+    const response = await fetch(input instanceof URL ? input.href : input, {
       signal: downloadSignal,
       // React Native's Request polyfill drops `redirect` and `credentials`, so axios's own
       // maxRedirects and withCredentials options have no effect on a phone.
       redirect: 'manual',
       credentials: 'omit',
     });
+    onHeaders?.();
+    return response;
   }
 
   const axios = createAxios({
@@ -79,7 +84,7 @@ export function createHttpTransport({ fetch, settingsStore }: HttpTransportOptio
     validateStatus: () => true,
   });
 
-  return async (address, { method, path, query, body, token, signal }) => {
+  return async (address, { method, path, query, body, token, signal, bodyTimeoutMs }) => {
     try {
       const { confirmedHosts, requestTimeoutMs } = settingsStore.getValue();
       if (!isHostAllowed(address.host, confirmedHosts)) {
@@ -95,7 +100,10 @@ export function createHttpTransport({ fetch, settingsStore }: HttpTransportOptio
       // axios's timeout only aborts the request. On Android, expo/fetch then resolves with the part
       // of the body that has arrived.
       const response = await runWithTimeout(
-        (downloadSignal) => axios.request<string>({ ...config, fetchOptions: { downloadSignal } }),
+        (downloadSignal, restartTimeout) => {
+          const onHeaders = bodyTimeoutMs ? () => restartTimeout(bodyTimeoutMs) : undefined;
+          return axios.request<string>({ ...config, fetchOptions: { downloadSignal, onHeaders } });
+        },
         { signal, timeoutMs: requestTimeoutMs },
       );
       const getHeader = (name: string) => String(response.headers[name] ?? '');

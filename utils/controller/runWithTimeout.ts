@@ -3,7 +3,7 @@
  * the signal that it passed to `task`.
  */
 export async function runWithTimeout<Result>(
-  task: (signal: AbortSignal) => Promise<Result>,
+  task: (signal: AbortSignal, restartTimeout: (timeoutMs: number) => void) => Promise<Result>,
   { signal, timeoutMs }: { signal: AbortSignal; timeoutMs: number },
 ): Promise<Result> {
   if (signal.aborted) throw new Error('signal was aborted before the task started');
@@ -12,14 +12,19 @@ export async function runWithTimeout<Result>(
   const abortTask = () => taskController.abort();
   const abortRejection = new Promise<never>((_resolve, reject) => {
     taskController.signal.addEventListener('abort', () => {
-      reject(new Error(`Task was aborted by signal or exceeded timeoutMs ${timeoutMs}`));
+      reject(new Error('task was aborted by signal or exceeded its timeout'));
     });
   });
-  const timer = setTimeout(abortTask, timeoutMs);
+  let timer = setTimeout(abortTask, timeoutMs);
   signal.addEventListener('abort', abortTask);
 
+  function restartTimeout(newTimeoutMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(abortTask, newTimeoutMs);
+  }
+
   try {
-    return await Promise.race([task(taskController.signal), abortRejection]);
+    return await Promise.race([task(taskController.signal, restartTimeout), abortRejection]);
   } catch (error) {
     abortTask();
     throw error;
