@@ -83,6 +83,7 @@ test('loading, error and empty states', async ({ page, preview }) => {
   await captureScreen(page, 'menu-error');
   await preview.getButton('Retry').click();
   await captureScreen(page, 'menu-loading');
+  await preview.getButton('Retry').waitFor();
   await serveMenu(page, { nodes: [], variables: [] });
   await preview.getButton('Retry').click();
   await page.getByText('The menu is empty').waitFor();

@@ -1,9 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { ControllerErrorCode } from '@/utils/controller/controllerClient';
+import type {
+  ControllerErrorCode,
+  ControllerResult,
+  MenuResponse,
+} from '@/utils/controller/controllerClient';
 import { buildMenu, type Menu, type MenuLimitErrorCode } from '@/utils/menu/menu';
 import type { Connection } from '@/utils/session/connection';
 import type { ReadonlyStore } from '@/utils/stores/readonlyStore';
+
+const MAX_ATTEMPT_COUNT = 3;
 
 export type MenuErrorCode = ControllerErrorCode | MenuLimitErrorCode;
 
@@ -17,7 +23,16 @@ export type MenuStore = ReadonlyStore<MenuState> & {
   loadMenu: () => Promise<void>;
 };
 
-/** Loads the menu when `connection` first becomes connected, and caches it for the session. */
+/** Repeats a request that got no response, which is common on a lossy link. */
+async function readMenu(connection: Connection): Promise<ControllerResult<MenuResponse>> {
+  for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+    const response = await connection.readMenu();
+    if (response.isOk || response.errorCode !== 'noResponse') return response;
+  }
+  return connection.readMenu();
+}
+
+/** Loads the menu when `connection` becomes connected, and caches it for the session. */
 export function createMenuStore(connection: Connection): MenuStore {
   const { setState, ...store } = createStore<MenuState>(() => ({ status: 'loading' }));
   let isRequestInFlight = false;
@@ -26,7 +41,7 @@ export function createMenuStore(connection: Connection): MenuStore {
     if (isRequestInFlight) return;
     isRequestInFlight = true;
     setState({ status: 'loading' }, true);
-    const response = await connection.readMenu();
+    const response = await readMenu(connection);
     isRequestInFlight = false;
     if (connection.signal.aborted) return;
 
@@ -35,10 +50,9 @@ export function createMenuStore(connection: Connection): MenuStore {
     else setState({ status: 'failed', errorCode: result.errorCode }, true);
   }
 
-  const unsubscribe = connection.statusStore.subscribe(({ state }) => {
-    if (state !== 'connected') return;
-    unsubscribe();
-    void loadMenu();
+  connection.statusStore.subscribe((status, previousStatus) => {
+    const hasConnected = status.state === 'connected' && previousStatus.state !== 'connected';
+    if (hasConnected && store.getState().status !== 'ready') void loadMenu();
   });
 
   return { ...store, loadMenu };

@@ -1,0 +1,64 @@
+import { createWriterContext, overrideResponse } from '@/tests/support/writerContext';
+
+const REQUEST_TIMEOUT_MS = 3000;
+
+function countMenuRequests({ network }) {
+  return network.requests.filter((request) => request.path === '/menu').length;
+}
+
+test('repeats a lost request', async () => {
+  const { session, simulator } = await createWriterContext({ droppedPaths: ['/menu'] });
+  simulator.setFaults({ droppedPaths: [] });
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(session.menuStore.getState().status).toBe('ready');
+});
+
+test('fails after 3 lost requests', async () => {
+  const context = await createWriterContext({ droppedPaths: ['/menu'] });
+
+  await jest.advanceTimersByTimeAsync(10 * REQUEST_TIMEOUT_MS);
+
+  expect(context.session.menuStore.getState()).toEqual({
+    status: 'failed',
+    errorCode: 'noResponse',
+  });
+  expect(countMenuRequests(context)).toBe(3);
+});
+
+test('does not repeat a request whose response is invalid', async () => {
+  const context = await createWriterContext();
+  const createResponse = jest.fn(() => Response.json('not a menu'));
+  overrideResponse(context, '/menu', createResponse);
+
+  void context.session.menuStore.loadMenu();
+  await jest.advanceTimersByTimeAsync(10 * REQUEST_TIMEOUT_MS);
+
+  expect(createResponse).toHaveBeenCalledTimes(1);
+});
+
+describe('when a lost connection returns', () => {
+  async function interruptConnection({ simulator }) {
+    simulator.setFaults({ dropRatio: 1 });
+    await jest.advanceTimersByTimeAsync(5 * REQUEST_TIMEOUT_MS);
+    simulator.setFaults({ dropRatio: 0, droppedPaths: [] });
+    await jest.advanceTimersByTimeAsync(2 * REQUEST_TIMEOUT_MS);
+  }
+
+  test('loads a menu that had failed', async () => {
+    const context = await createWriterContext({ droppedPaths: ['/menu'] });
+
+    await interruptConnection(context);
+
+    expect(context.session.menuStore.getState().status).toBe('ready');
+  });
+
+  test('does not request a loaded menu again', async () => {
+    const context = await createWriterContext();
+
+    await interruptConnection(context);
+
+    expect(countMenuRequests(context)).toBe(1);
+  });
+});
