@@ -1,12 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useModalPresentation } from '@/hooks/useModalPresentation';
 import { useTheme } from '@/hooks/useTheme';
 import { SPACING } from '@/utils/theme/tokens';
+
+// Android animates the window, because Reanimated's layout animations have crashed its modals.
+// iOS animates the content, because animationType would also prolong the dismissal.
+const WINDOW_ANIMATION = Platform.OS === 'android' ? 'fade' : 'none';
+const CONTENT_ANIMATION = Platform.OS === 'ios' ? FadeInDown.duration(160) : undefined;
 
 type ModalFrameProps = {
   justifyContent: 'center' | 'flex-end';
@@ -29,6 +35,7 @@ export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProp
   return (
     <Modal
       visible={isPresented}
+      animationType={WINDOW_ANIMATION}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -36,18 +43,18 @@ export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProp
       onRequestClose={onClose}
     >
       <OverlayHost toastEdge="top">
-        <Pressable
-          aria-hidden
-          onPress={() => onClose()}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-          <View
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        >
+          <Animated.View
+            entering={CONTENT_ANIMATION}
             onAccessibilityEscape={onClose}
-            style={[styles.layer, styles.content, insetStyle, { justifyContent }]}
+            style={[styles.content, insetStyle, { justifyContent }]}
           >
+            <Pressable aria-hidden onPress={() => onClose()} style={StyleSheet.absoluteFill} />
             {children}
-          </View>
+          </Animated.View>
         </KeyboardAvoidingView>
       </OverlayHost>
     </Modal>
@@ -55,6 +62,6 @@ export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProp
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, pointerEvents: 'box-none' },
-  content: { alignItems: 'center' },
+  scrim: { flex: 1 },
+  content: { flex: 1, alignItems: 'center' },
 });

@@ -2,7 +2,6 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,8 +9,6 @@ import { ModalFrame } from '@/components/ui/ModalFrame';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { RADIUS, SPACING } from '@/utils/theme/tokens';
-
-const ENTERING_ANIMATION = FadeInDown.duration(160);
 
 type SheetProps = {
   title: string;
@@ -68,8 +65,7 @@ export function Sheet({
 
   return (
     <ModalFrame justifyContent="flex-end" onClose={closeSheet}>
-      <Animated.View
-        entering={ENTERING_ANIMATION}
+      <View
         style={[
           styles.sheet,
           isFullHeight && styles.fullHeight,
@@ -94,7 +90,7 @@ export function Sheet({
           </ScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Animated.View>
+      </View>
     </ModalFrame>
   );
 }
