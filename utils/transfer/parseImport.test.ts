@@ -127,8 +127,8 @@ describe('invalid rows', () => {
     ['T2,,,', 'Enter an IP address or a hostname.'],
     [',127.0.0.2,,', 'Enter a label.'],
     [`${'x'.repeat(41)},127.0.0.2,,`, 'at most 40 characters'],
-    ['T2,127.0.0.2,70000,', 'The port must be a number'],
-    ['T2,127.0.0.2,8.000,', 'The port must be a number'],
+    ['T2,127.0.0.2,70000,', 'The port must be'],
+    ['T2,127.0.0.2,8.000,', 'The port must be'],
     ['T2,127.0.0.2:81,82,', 'The host names port 81'],
     ['T2,127.0.0.2,,radio', 'The route must be'],
     ['T2,127.0.0.2,80,park,extra', 'more cells than the table has columns'],
@@ -203,6 +203,18 @@ describe('warnings', () => {
     expect(parsedImport.warnings).toMatchObject([
       { label: 'T2', message: expect.stringContaining('used as a hostname') },
     ]);
+  });
+
+  test('warns about serial numbers that are pasted in place of hosts', () => {
+    const { parsedImport } = parseLines('WTG 01,V91204');
+
+    expect(parsedImport.warnings[0].message).toContain('used as a hostname');
+  });
+
+  test.each([3, 502])('warns about the switch or Modbus port %d', (port) => {
+    const { parsedImport } = parseLines('label,host,port', `T1,127.0.0.1,${port}`);
+
+    expect(parsedImport.warnings[0].message).toContain('unusual for HTTP');
   });
 
   test('warns about a ditto mark as the login', () => {

@@ -1,9 +1,11 @@
 import { getCell, isBlank, type CsvRow } from '@/utils/csv/parseCsv';
 import { getNameKey, normalizeName } from '@/utils/profiles/names';
-import { MAX_NAME_LENGTH } from '@/utils/profiles/profile';
+import { DEFAULT_PORT, MAX_NAME_LENGTH } from '@/utils/profiles/profile';
 import { hasDottedName, hasIpAddress, isPlaceholder } from '@/utils/transfer/cellPatterns';
 import type { Table } from '@/utils/transfer/findTable';
 import { parseTargetRow, type TargetRow } from '@/utils/transfer/parseTargetRow';
+
+const MODBUS_PORT = 502;
 
 /** `label` and `message` are user text. `label` can be empty. */
 export type RowIssue = { lineNumber: number; label: string; message: string };
@@ -24,7 +26,7 @@ function hasTargetData(row: CsvRow, { columnIndexes: { label, host } }: Table): 
 }
 
 function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow, table: Table): RowIssue[] {
-  const { lineNumber, label, host, login, password } = row;
+  const { lineNumber, label, host, port, login, password } = row;
   const messages: string[] = [];
   // Ditto marks (") in consecutive rows are valid CSV for one cell that hides the rows between.
   if (cells.some((cell) => cell.includes('\n') && hasDottedName(cell))) {
@@ -32,8 +34,13 @@ function getWarnings({ cells, lastLineNumber }: CsvRow, row: TargetRow, table: T
       `Quotation marks join lines ${lineNumber} to ${lastLineNumber} into one row. Check that no target is missing.`,
     );
   }
-  if (table.hasIpAddresses && !hasDottedName(host)) {
-    messages.push(`“${host}” is used as a hostname. Check that it is not a note.`);
+  if (!hasDottedName(host) && (table.hasIpAddresses || table.headerCells.length === 0)) {
+    messages.push(`“${host}” is used as a hostname. Check that it is one.`);
+  }
+  if (port < DEFAULT_PORT || port === MODBUS_PORT) {
+    messages.push(
+      `Port ${port} is unusual for HTTP. Check that it is not a switch or Modbus port.`,
+    );
   }
   if (login !== null && isPlaceholder(login)) {
     messages.push(`“${login}” is used as the login. Check that it is not a note.`);
