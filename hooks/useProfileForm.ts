@@ -16,15 +16,15 @@ export type TargetFieldName = (typeof TARGET_FIELD_NAMES)[number];
 
 type FieldPath = 'name' | `targets.${number}.${TargetFieldName}`;
 
-type ProfileField = {
+type ProfileFieldProps = Pick<
+  TextInputProps,
+  'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'
+> & {
+  ref: RefCallBack;
+  value: string;
   errorMessage: string | undefined;
-  inputProps: Pick<TextInputProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'> & {
-    ref: RefCallBack;
-    value: string;
-    isInvalid: boolean;
-    onChangeText: (text: string) => void;
-    onBlur: () => void;
-  };
+  onChangeText: (text: string) => void;
+  onBlur: () => void;
 };
 
 export function useProfileForm(): UseFormReturn<ProfileFormValues, unknown, ProfileUpdate> {
@@ -35,28 +35,28 @@ export function useProfileForm(): UseFormReturn<ProfileFormValues, unknown, Prof
  * Shows an error once the user leaves a field that has text, and clears it as they correct it.
  * The return key focuses `nextFieldPath`, or closes the keyboard if that is null.
  */
-export function useProfileField(path: FieldPath, nextFieldPath: FieldPath | null): ProfileField {
+export function useProfileField(
+  path: FieldPath,
+  nextFieldPath: FieldPath | null,
+): ProfileFieldProps {
   const { control, getValues, setFocus, trigger } = useProfileForm();
   const { field, fieldState } = useController({ control, name: path });
 
   return {
+    ref: field.ref,
+    value: field.value,
     errorMessage: fieldState.error?.message,
-    inputProps: {
-      ref: field.ref,
-      value: field.value,
-      isInvalid: fieldState.invalid,
-      returnKeyType: nextFieldPath ? 'next' : 'done',
-      submitBehavior: nextFieldPath ? 'submit' : 'blurAndSubmit',
-      onSubmitEditing() {
-        if (nextFieldPath) setFocus(nextFieldPath);
-      },
-      onChangeText(text) {
-        field.onChange(text);
-        if (fieldState.invalid) void trigger(path);
-      },
-      onBlur() {
-        if (getValues(path) !== '') void trigger(path);
-      },
+    returnKeyType: nextFieldPath ? 'next' : 'done',
+    submitBehavior: nextFieldPath ? 'submit' : 'blurAndSubmit',
+    onSubmitEditing() {
+      if (nextFieldPath) setFocus(nextFieldPath);
+    },
+    onChangeText(text) {
+      field.onChange(text);
+      if (fieldState.invalid) void trigger(path);
+    },
+    onBlur() {
+      if (getValues(path) !== '') void trigger(path);
     },
   };
 }

@@ -11,38 +11,36 @@ const HOST_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : '
 
 export function AddressFields({ index }: { index: number }): ReactElement {
   const { getValues } = useProfileForm();
-  const host = useProfileField(`targets.${index}.host`, `targets.${index}.port`);
-  const port = useProfileField(`targets.${index}.port`, `targets.${index}.login`);
+  const hostProps = useProfileField(`targets.${index}.host`, `targets.${index}.port`);
+  const portProps = useProfileField(`targets.${index}.port`, `targets.${index}.login`);
 
   function showCanonicalAddress(): void {
     const result = parseHost(getValues(`targets.${index}.host`));
     if (!result.isValid) return;
-    host.inputProps.onChangeText(result.host);
-    if (result.port !== null) port.inputProps.onChangeText(String(result.port));
+    hostProps.onChangeText(result.host);
+    if (result.port !== null) portProps.onChangeText(String(result.port));
   }
 
   function changeHost(text: string): void {
-    host.inputProps.onChangeText(text);
+    hostProps.onChangeText(text);
     // Other text may be incomplete: the port in "10.20.0.7:80" could go on as 8080.
     if (text.includes('://') && text.trimEnd().endsWith('/')) showCanonicalAddress();
   }
 
   function finishHost(): void {
     showCanonicalAddress();
-    host.inputProps.onBlur();
+    hostProps.onBlur();
   }
 
   return (
     <FieldPair
-      widthRatio={2.5}
-      firstErrorMessage={host.errorMessage}
-      secondErrorMessage={port.errorMessage}
+      widthRatio={2}
       firstField={
         <TextField
           label="Host"
           placeholder="IP address or name"
           keyboardType={HOST_KEYBOARD_TYPE}
-          {...host.inputProps}
+          {...hostProps}
           onChangeText={changeHost}
           onBlur={finishHost}
         />
@@ -52,7 +50,7 @@ export function AddressFields({ index }: { index: number }): ReactElement {
           label="Port"
           keyboardType="number-pad"
           selectTextOnFocus
-          {...port.inputProps}
+          {...portProps}
           onFocus={showCanonicalAddress}
         />
       }

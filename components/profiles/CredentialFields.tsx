@@ -20,16 +20,16 @@ type CredentialFieldsProps = Pick<TargetFormValues, 'passwordStatus'> & { index:
 export function CredentialFields({ index, passwordStatus }: CredentialFieldsProps): ReactElement {
   const { shouldSavePasswords } = useSettings();
   const passwordPath = `targets.${index}.password` as const;
-  const login = useProfileField(
+  const loginProps = useProfileField(
     `targets.${index}.login`,
     shouldSavePasswords ? passwordPath : null,
   );
-  const password = useProfileField(passwordPath, null);
+  const passwordProps = useProfileField(passwordPath, null);
 
   if (!shouldSavePasswords) {
     return (
       <View style={styles.fields}>
-        <TextField label="Login" errorMessage={login.errorMessage} {...login.inputProps} />
+        <TextField label="Login" {...loginProps} />
         <Text size="caption" color="textMuted">
           “Clear saved passwords” is on, so Uptower asks for the password when you connect.
         </Text>
@@ -41,12 +41,10 @@ export function CredentialFields({ index, passwordStatus }: CredentialFieldsProp
     <View style={styles.fields}>
       <FieldPair
         widthRatio={0.75}
-        firstErrorMessage={login.errorMessage}
-        secondErrorMessage={password.errorMessage}
-        firstField={<TextField label="Login" {...login.inputProps} />}
-        secondField={<PasswordField {...password.inputProps} />}
+        firstField={<TextField label="Login" {...loginProps} />}
+        secondField={<PasswordField {...passwordProps} />}
       />
-      {passwordStatus !== 'required' && password.inputProps.value === '' && (
+      {passwordStatus !== 'required' && passwordProps.value === '' && (
         <Text size="caption" color="textMuted">
           {EMPTY_PASSWORD_NOTES[passwordStatus]}
         </Text>

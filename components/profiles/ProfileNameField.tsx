@@ -8,14 +8,13 @@ type ProfileNameFieldProps = { isFirstTargetExpanded: boolean };
 /** A component of its own, so that a keystroke in the name renders no target card. */
 export function ProfileNameField({ isFirstTargetExpanded }: ProfileNameFieldProps): ReactElement {
   const nextFieldPath = isFirstTargetExpanded ? 'targets.0.label' : null;
-  const { inputProps, errorMessage } = useProfileField('name', nextFieldPath);
+  const nameProps = useProfileField('name', nextFieldPath);
   return (
     <TextField
       label="Profile name"
       placeholder="Name of the park or site"
       autoCapitalize="words"
-      errorMessage={errorMessage}
-      {...inputProps}
+      {...nameProps}
     />
   );
 }

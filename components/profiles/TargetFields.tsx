@@ -20,12 +20,12 @@ export function TargetFields({ index, target }: TargetFieldsProps): ReactElement
   const { getFieldState, getValues, setError, setValue, trigger } = useProfileForm();
   const { shouldSavePasswords } = useSettings();
   const path = `targets.${index}` as const;
-  const label = useProfileField(`${path}.label`, `${path}.host`);
+  const labelProps = useProfileField(`${path}.label`, `${path}.host`);
   const connectionFields = parseConnectionFields(target);
   const isPasswordMissing = shouldSavePasswords && target.password === '';
 
   function finishLabel(): void {
-    label.inputProps.onBlur();
+    labelProps.onBlur();
     // This label may have been the cause of a duplicate error on another target.
     for (const otherIndex of getValues('targets').keys()) {
       const labelPath = `targets.${otherIndex}.label` as const;
@@ -48,8 +48,7 @@ export function TargetFields({ index, target }: TargetFieldsProps): ReactElement
         label="Label"
         placeholder="Name of the turbine"
         autoCapitalize="sentences"
-        errorMessage={label.errorMessage}
-        {...label.inputProps}
+        {...labelProps}
         onBlur={finishLabel}
       />
       <AddressFields index={index} />

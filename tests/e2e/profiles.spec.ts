@@ -79,3 +79,13 @@ test('the return key moves through the fields in screen order', async ({ page, p
     await expect(page.getByLabel(label, { exact: true })).toBeFocused();
   }
 });
+
+test('the error of a right-hand field is under that field', async ({ page, preview }) => {
+  await preview.openApp({ path: '/profiles/new' });
+
+  await preview.getButton('Save').click();
+
+  const errorBox = await page.getByText('Enter a password.').boundingBox();
+  const fieldBox = await page.getByLabel('Password', { exact: true }).boundingBox();
+  expect(errorBox.x).toBeGreaterThan(fieldBox.x);
+});
