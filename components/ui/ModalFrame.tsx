@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useModalPresentation } from '@/hooks/useModalPresentation';
 import { useTheme } from '@/hooks/useTheme';
@@ -52,10 +53,16 @@ export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProp
             onAccessibilityEscape={onClose}
             style={[styles.content, insetStyle, { justifyContent }]}
           >
-            <Pressable aria-hidden onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+            <Pressable
+              accessible={false}
+              aria-hidden
+              onPress={() => onClose()}
+              style={StyleSheet.absoluteFill}
+            />
             {children}
           </Animated.View>
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </OverlayHost>
     </Modal>
   );
