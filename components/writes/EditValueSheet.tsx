@@ -3,7 +3,6 @@ import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { Sheet } from '@/components/ui/Sheet';
 import { ConfirmationButtons } from '@/components/writes/ConfirmationButtons';
 import { ConfirmationDetails } from '@/components/writes/ConfirmationDetails';
@@ -25,7 +24,7 @@ type EditValueSheetProps = {
   onClose: () => void;
 };
 
-/** The draft and its confirmation share one sheet, because iOS presents one modal at a time. */
+/** Each step renders the same `Sheet`, because iOS presents and dismisses one modal at a time. */
 export function EditValueSheet({
   item,
   restoredValue,
@@ -49,6 +48,25 @@ export function EditValueSheet({
   function requestClose(): void {
     if (draft.hasTypedText) setIsConfirmingDiscard(true);
     else onClose();
+  }
+
+  function cancelDiscard(): void {
+    setIsConfirmingDiscard(false);
+    // The second tap of a double tap on "Keep editing" would otherwise land on Confirm.
+    returnToDraft();
+  }
+
+  if (isConfirmingDiscard) {
+    return (
+      <Sheet
+        title="Discard the new value?"
+        subtitle="It has not been written to the controller."
+        onClose={cancelDiscard}
+      >
+        <Button label="Discard" variant="danger" onPress={onClose} />
+        <Button label="Keep editing" variant="neutral" onPress={cancelDiscard} />
+      </Sheet>
+    );
   }
 
   const footer = step ? (
@@ -83,17 +101,6 @@ export function EditValueSheet({
         <ConfirmationDetails step={step} />
       ) : (
         <DraftFields definition={definition} reading={reading} draft={draft} />
-      )}
-      {isConfirmingDiscard && (
-        <Dialog
-          title="Discard the new value?"
-          message="It has not been written to the controller."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
       )}
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { Modal } from 'react-native';
 
 import {
   POLL_INTERVAL_MS,
@@ -144,6 +145,16 @@ describe('draft', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('New value')).toHaveDisplayValue('1500');
+  });
+
+  // iOS leaves a modal on screen if it is unmounted together with a modal that it presents.
+  test('asks about discarding without a second modal', async () => {
+    await renderMenu(POWER_LIMIT_PATH);
+    await enterText('New value', '1500');
+
+    await pressButton('Close');
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
 });
 

@@ -46,6 +46,15 @@ test('ignores the second tap of a double tap on Write', async () => {
   expect(screen.getByLabelText('Confirm')).toBeEnabled();
 });
 
+test('does not return to Confirm after "Keep editing"', async () => {
+  await renderConfirmation();
+  await pressButton('Close');
+
+  await pressButton('Keep editing');
+
+  expect(screen.queryByLabelText('Confirm')).toBeNull();
+});
+
 test('sends one request for two taps on Confirm before a render', async () => {
   const context = await renderConfirmation();
   const confirmButton = screen.getByLabelText('Confirm');
