@@ -4,11 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/useServices';
 import type { Profile, Target } from '@/utils/profiles/profile';
-import {
-  getNetworkWarning,
-  type NetworkWarning,
-  type Reachability,
-} from '@/utils/reachability/reachability';
+import { shouldWarnAboutNetwork, type Reachability } from '@/utils/reachability/reachability';
 import {
   createReachabilityMonitor,
   type ReachabilityMonitor,
@@ -16,7 +12,7 @@ import {
 
 type ProfileReachability = Pick<ReachabilityMonitor, 'refreshResults' | 'recordResult'> & {
   getTargetReachability: (target: Target) => Reachability;
-  networkWarning: NetworkWarning | null;
+  hasNetworkWarning: boolean;
 };
 
 /** Probes the targets of `profile` while the calling screen is focused. */
@@ -36,7 +32,10 @@ export function useReachability(profile: Profile): ProfileReachability {
 
   return {
     getTargetReachability,
-    networkWarning: getNetworkWarning(profile.targets.map(getTargetReachability), hasLocalNetwork),
+    hasNetworkWarning: shouldWarnAboutNetwork(
+      profile.targets.map(getTargetReachability),
+      hasLocalNetwork,
+    ),
     refreshResults: monitor.refreshResults,
     recordResult: monitor.recordResult,
   };

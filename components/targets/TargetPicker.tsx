@@ -26,7 +26,7 @@ import { SPACING } from '@/utils/theme/tokens';
 export function TargetPicker({ profile }: { profile: Profile }): ReactElement {
   const router = useRouter();
   const { colors } = useTheme();
-  const { getTargetReachability, networkWarning, refreshResults, recordResult } =
+  const { getTargetReachability, hasNetworkWarning, refreshResults, recordResult } =
     useReachability(profile);
   const loginFlow = useLoginFlow(recordResult);
   const login = useStore(loginFlow);
@@ -102,7 +102,7 @@ export function TargetPicker({ profile }: { profile: Profile }): ReactElement {
           />
         }
       >
-        {networkWarning && <NetworkBanner warning={networkWarning} targets={profile.targets} />}
+        {hasNetworkWarning && <NetworkBanner targets={profile.targets} />}
         <View style={styles.heading}>
           <SectionHeader title="Choose a turbine" />
         </View>

@@ -105,6 +105,15 @@ describe('reachability', () => {
     expect(screen.getByText(NETWORK_MESSAGE)).toBeVisible();
   });
 
+  test('shows the network banner on a local network where no target answers', async () => {
+    context.simulator.setFaults({ dropRatio: 1 });
+    await openPicker();
+
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByText(NETWORK_MESSAGE)).toBeVisible();
+  });
+
   test('shows no network banner once a target answers', async () => {
     context.dependencies.networkStore.setState({ hasLocalNetwork: false });
 

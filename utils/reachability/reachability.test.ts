@@ -1,15 +1,15 @@
-import { getNetworkWarning } from '@/utils/reachability/reachability';
+import { shouldWarnAboutNetwork } from '@/utils/reachability/reachability';
 
 test.each([
-  [['checking'], false, 'noLocalNetwork'],
-  [['noResponse', 'notController'], false, 'noLocalNetwork'],
-  [['noResponse', 'reachable'], false, null],
-  [['noResponse', 'checking'], true, null],
-  [['noResponse', 'unconfirmedHost'], true, 'noResponse'],
-  [['unconfirmedHost'], true, null],
+  [['checking'], false, true],
+  [['noResponse', 'notController'], false, true],
+  [['noResponse', 'reachable'], false, false],
+  [['noResponse', 'checking'], true, false],
+  [['noResponse', 'unconfirmedHost'], true, true],
+  [['unconfirmedHost'], true, false],
 ])(
-  '%j with hasLocalNetwork %s gives the warning %s',
+  'shouldWarnAboutNetwork(%j, hasLocalNetwork %s) is %s',
   (reachabilities, hasLocalNetwork, expected) => {
-    expect(getNetworkWarning(reachabilities, hasLocalNetwork)).toBe(expected);
+    expect(shouldWarnAboutNetwork(reachabilities, hasLocalNetwork)).toBe(expected);
   },
 );

@@ -3,8 +3,6 @@ import type { ControllerResult } from '@/utils/controller/controllerClient';
 export type Reachability =
   'checking' | 'reachable' | 'noResponse' | 'notController' | 'unconfirmedHost';
 
-export type NetworkWarning = 'noLocalNetwork' | 'noResponse';
-
 /** `result` comes from a probe or from a login, which starts with a probe. */
 export function getReachability(result: ControllerResult<unknown>): Reachability {
   if (result.isOk) return 'reachable';
@@ -25,13 +23,12 @@ export function getReachability(result: ControllerResult<unknown>): Reachability
   }
 }
 
-export function getNetworkWarning(
+export function shouldWarnAboutNetwork(
   reachabilities: Reachability[],
   hasLocalNetwork: boolean,
-): NetworkWarning | null {
+): boolean {
   // A response outranks hasLocalNetwork, which Android reports as false on Wi-Fi without internet.
-  if (reachabilities.includes('reachable')) return null;
-  if (!hasLocalNetwork) return 'noLocalNetwork';
-  if (reachabilities.includes('checking')) return null;
-  return reachabilities.includes('noResponse') ? 'noResponse' : null;
+  if (reachabilities.includes('reachable')) return false;
+  if (!hasLocalNetwork) return true;
+  return reachabilities.includes('noResponse') && !reachabilities.includes('checking');
 }
