@@ -1,11 +1,8 @@
-import {
-  useController,
-  useFormContext,
-  type RefCallBack,
-  type UseFormReturn,
-} from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { useController, useFormContext, type UseFormReturn } from 'react-hook-form';
+import type { TextInput, TextInputProps } from 'react-native';
 
+import { ProfileInputsContext } from '@/contexts/ProfileInputsContext';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { ProfileUpdate } from '@/utils/profiles/profile';
 import type { ProfileFormValues } from '@/utils/profiles/profileForm';
 
@@ -14,13 +11,13 @@ export const TARGET_FIELD_NAMES = ['label', 'host', 'port', 'login', 'password']
 
 export type TargetFieldName = (typeof TARGET_FIELD_NAMES)[number];
 
-type FieldPath = 'name' | `targets.${number}.${TargetFieldName}`;
+export type ProfileFieldPath = 'name' | `targets.${number}.${TargetFieldName}`;
 
 type ProfileFieldProps = Pick<
   TextInputProps,
   'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'
 > & {
-  ref: RefCallBack;
+  ref: (input: TextInput | null) => void;
   value: string;
   errorMessage: string | undefined;
   onChangeText: (text: string) => void;
@@ -36,14 +33,18 @@ export function useProfileForm(): UseFormReturn<ProfileFormValues, unknown, Prof
  * The return key focuses `nextFieldPath`, or closes the keyboard if that is null.
  */
 export function useProfileField(
-  path: FieldPath,
-  nextFieldPath: FieldPath | null,
+  path: ProfileFieldPath,
+  nextFieldPath: ProfileFieldPath | null,
 ): ProfileFieldProps {
   const { control, getValues, setFocus, trigger } = useProfileForm();
   const { field, fieldState } = useController({ control, name: path });
+  const inputs = useRequiredContext(ProfileInputsContext, 'ProfileInputsContext');
 
   return {
-    ref: field.ref,
+    ref(input) {
+      field.ref(input);
+      inputs.set(path, input);
+    },
     value: field.value,
     errorMessage: fieldState.error?.message,
     returnKeyType: nextFieldPath ? 'next' : 'done',

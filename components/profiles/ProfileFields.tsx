@@ -1,16 +1,8 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
-import {
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { CredentialsSheet } from '@/components/profiles/CredentialsSheet';
 import { ProfileNameField } from '@/components/profiles/ProfileNameField';
@@ -20,7 +12,9 @@ import { Button } from '@/components/ui/Button';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { ProfileInputsContext } from '@/contexts/ProfileInputsContext';
 import { TARGET_FIELD_NAMES, useProfileForm, type TargetFieldName } from '@/hooks/useProfileForm';
+import { useProfileScroll } from '@/hooks/useProfileScroll';
 import { useProfileTargets } from '@/hooks/useProfileTargets';
 import { MAX_TARGET_COUNT } from '@/utils/profiles/profile';
 import type { ProfileFormValues } from '@/utils/profiles/profileForm';
@@ -30,37 +24,24 @@ export type ProfileFieldsHandle = {
   showFirstError: (errors: FieldErrors<ProfileFormValues>) => void;
 };
 
-type ScrollRequest = { targetIndex: number; fieldToFocus?: TargetFieldName };
-
 export function ProfileFields({ ref }: { ref: Ref<ProfileFieldsHandle> }): ReactElement {
   const { getValues, setFocus } = useProfileForm();
   const targets = useProfileTargets();
   const { targetKeys, expandedIndex, setExpandedIndex } = targets;
   const targetCount = targetKeys.length;
-  const [scrollRequest, setScrollRequest] = useState<ScrollRequest | null>(null);
   const [isEditingCredentials, setIsEditingCredentials] = useState(false);
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-  const expandedCardRef = useRef<View>(null);
-
-  useEffect(() => {
-    if (!scrollRequest) return;
-    const { targetIndex, fieldToFocus } = scrollRequest;
-    // The native scroll view has its new content height one frame after the render.
-    const frameId = requestAnimationFrame(() => {
-      if (!contentRef.current) return;
-      expandedCardRef.current?.measureLayout(contentRef.current, (_left, top) =>
-        // An animation would compete with the scroll that keeps the field above the keyboard.
-        scrollViewRef.current?.scrollTo({ y: top - SPACING.sm, animated: !fieldToFocus }),
-      );
-      if (fieldToFocus) setFocus(`targets.${targetIndex}.${fieldToFocus}`);
-    });
-    return () => cancelAnimationFrame(frameId);
-  }, [scrollRequest, setFocus]);
+  const {
+    scrollViewRef,
+    contentRef,
+    expandedCardRef,
+    inputs,
+    recordViewportHeight,
+    scrollToExpandedCard,
+  } = useProfileScroll();
 
   function showTarget(targetIndex: number, fieldToFocus?: TargetFieldName): void {
     setExpandedIndex(targetIndex);
-    setScrollRequest({ targetIndex, fieldToFocus });
+    scrollToExpandedCard(fieldToFocus && `targets.${targetIndex}.${fieldToFocus}`);
   }
 
   function showFirstError(errors: FieldErrors<ProfileFormValues>): void {
@@ -98,8 +79,13 @@ export function ProfileFields({ ref }: { ref: Ref<ProfileFieldsHandle> }): React
   }
 
   return (
-    <>
-      <ScreenScrollView ref={scrollViewRef}>
+    <ProfileInputsContext value={inputs}>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        onLayout={recordViewportHeight}
+        // Expanding another card closes the keyboard, which would restore the previous offset.
+        disableScrollOnKeyboardHide
+      >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <ProfileNameField isFirstTargetExpanded={expandedIndex === 0} />
           <SectionHeader title={`Targets · ${targetCount} of ${MAX_TARGET_COUNT}`} />
@@ -151,7 +137,7 @@ export function ProfileFields({ ref }: { ref: Ref<ProfileFieldsHandle> }): React
           onClose={() => setIsEditingCredentials(false)}
         />
       )}
-    </>
+    </ProfileInputsContext>
   );
 }
 

@@ -56,18 +56,28 @@ test('the list scrolls to the last of 200 profiles', async ({ page, preview }) =
   }).toPass();
 });
 
-test('Save scrolls to the first error and focuses its field', async ({ page, preview }) => {
-  const hostField = page.getByLabel('Host', { exact: true });
-  await preview.openApp({ ...createStoredProfiles(1), path: '/profiles/profile-0/edit' });
-  await preview.getButton(/^WTG 15/).click();
-  await hostField.fill('');
-  await preview.getButton(/^WTG 2/).click();
+for (const [width, height, label, expectedError] of [
+  [390, 844, 'Host', 'Enter an IP address or a hostname.'],
+  [844, 390, 'Host', 'Enter an IP address or a hostname.'],
+  [320, 568, 'Login', 'Enter a login.'],
+]) {
+  test(`Save scrolls to the error of "${label}" at ${width} × ${height}`, async ({
+    page,
+    preview,
+  }) => {
+    const field = page.getByLabel(label, { exact: true });
+    await page.setViewportSize({ width, height });
+    await preview.openApp({ ...createStoredProfiles(1), path: '/profiles/profile-0/edit' });
+    await preview.getButton(/^WTG 15/).click();
+    await field.fill('');
+    await preview.getButton(/^WTG 2/).click();
 
-  await preview.getButton('Save').click();
+    await preview.getButton('Save').click();
 
-  await expect(page.getByText('Enter an IP address or a hostname.')).toBeInViewport();
-  await expect(hostField).toBeFocused();
-});
+    await expect(field).toBeFocused();
+    await expect(page.getByText(expectedError)).toBeInViewport({ ratio: 1 });
+  });
+}
 
 test('the return key moves through the fields in screen order', async ({ page, preview }) => {
   await preview.openApp({ path: '/profiles/new' });
