@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { useSession } from '@/hooks/useSession';
 import { getMenuErrorText } from '@/utils/menu/menuErrorText';
 
 export default function MenuTab(): ReactElement {
+  const router = useRouter();
   const { menuStore } = useSession();
   const menuState = useMenuState();
   const retryButton = <Button label="Retry" onPress={menuStore.loadMenu} />;
@@ -20,6 +22,14 @@ export default function MenuTab(): ReactElement {
     return (
       <EmptyState icon={TriangleAlert} tone="danger" {...getMenuErrorText(menuState.errorCode)}>
         {retryButton}
+        {menuState.errorCode === 'noResponse' && (
+          <Button
+            label="Open Settings"
+            variant="text"
+            isCompact
+            onPress={() => router.navigate('/settings')}
+          />
+        )}
       </EmptyState>
     );
   }

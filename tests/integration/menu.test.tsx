@@ -171,6 +171,16 @@ describe('loading', () => {
     expect(screen.getByLabelText(/^Gearbox,/)).toBeOnTheScreen();
   });
 
+  test('opens Settings within the session after a timeout', async () => {
+    const { services } = await renderMenu([], { faults: { droppedPaths: ['/menu'] } });
+    await advanceTime(10_000);
+
+    await pressButton('Open Settings');
+
+    expect(screen.getByText('Request timeout')).toBeOnTheScreen();
+    expect(services.sessionManager.getState().session).not.toBeNull();
+  });
+
   test('names the limit for a response above 16 MB', async () => {
     await renderMenuResponse([], { nodes: [], variables: [], padding: ' '.repeat(17 * 2 ** 20) });
 

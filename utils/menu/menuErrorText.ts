@@ -22,6 +22,11 @@ export function getMenuErrorText(errorCode: MenuErrorCode): MenuErrorText {
       return getLimitText(`${MAX_RESPONSE_SIZE_MB} MB`);
     case 'invalidResponse':
       return { title, message: 'The controller sent an answer that is not a menu. Try again.' };
+    case 'noResponse':
+      return {
+        title,
+        message: 'Check the connection. On a slow link, raise the request timeout in Settings.',
+      };
     default:
       return { title, message: 'Check the connection to the controller, then try again.' };
   }
