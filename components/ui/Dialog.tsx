@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { ModalFrame } from '@/components/ui/ModalFrame';
+import { ModalScrollView } from '@/components/ui/ModalScrollView';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { RADIUS, SPACING } from '@/utils/theme/tokens';
@@ -41,11 +42,7 @@ export function Dialog({
           { backgroundColor: colors.surface, marginBottom: insets.bottom + SPACING.sm },
         ]}
       >
-        <ScrollView
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
+        <ModalScrollView contentStyle={styles.content}>
           <Text role="heading" size="title" weight="semibold">
             {title}
           </Text>
@@ -60,7 +57,7 @@ export function Dialog({
             />
             <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
           </View>
-        </ScrollView>
+        </ModalScrollView>
       </View>
     </ModalFrame>
   );

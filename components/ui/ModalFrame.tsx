@@ -46,6 +46,8 @@ export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProp
       <OverlayHost toastEdge="top">
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the bottom inset, which the children already add.
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.scrim, { backgroundColor: colors.scrim }]}
         >
           <Animated.View

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ModalFrame } from '@/components/ui/ModalFrame';
+import { ModalScrollView } from '@/components/ui/ModalScrollView';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { RADIUS, SPACING } from '@/utils/theme/tokens';
@@ -34,15 +34,9 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef<ScrollView>(null);
 
   function closeSheet(): void {
     if (!isCloseDisabled) onClose();
-  }
-
-  // The keyboard shortens the sheet, and a sheet's text field is at the end of its content.
-  function scrollToTextField(): void {
-    if (KeyboardController.isVisible()) scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
   const header = (
@@ -78,16 +72,10 @@ export function Sheet({
             {children}
           </View>
         ) : (
-          <ScrollView
-            ref={scrollViewRef}
-            onLayout={scrollToTextField}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-          >
+          <ModalScrollView contentStyle={styles.content}>
             {header}
             {children}
-          </ScrollView>
+          </ModalScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
