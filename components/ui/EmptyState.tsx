@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { SPACING, TONE_COLORS, type Tone } from '@/utils/theme/tokens';
 
@@ -29,20 +30,23 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const isCompactHeight = useIsCompactHeight();
   const { foreground, background } = TONE_COLORS[tone];
+  const image = icon ? (
+    <View style={[styles.image, { backgroundColor: colors[background] }]}>
+      <Icon icon={icon} size={36} color={foreground} />
+    </View>
+  ) : (
+    <Logo size={IMAGE_SIZE} />
+  );
+
   return (
     <ScrollView
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      {icon ? (
-        <View style={[styles.image, { backgroundColor: colors[background] }]}>
-          <Icon icon={icon} size={36} color={foreground} />
-        </View>
-      ) : (
-        <Logo size={IMAGE_SIZE} />
-      )}
+      {!isCompactHeight && image}
       <View style={styles.column}>
         <Text role="heading" size="title" weight="semibold" style={styles.centered}>
           {title}
