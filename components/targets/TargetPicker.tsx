@@ -12,6 +12,7 @@ import { ConnectionError } from '@/components/targets/ConnectionError';
 import { NetworkBanner } from '@/components/targets/NetworkBanner';
 import { TargetRow } from '@/components/targets/TargetRow';
 import { CardSegment } from '@/components/ui/CardSegment';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -108,6 +109,8 @@ export function TargetPicker({ profile }: { profile: Profile }): ReactElement {
         </View>
         {profile.targets.map(renderTarget)}
       </ScrollView>
+      {/* An error that opens or closes moves the rows, so a second tap would hit another target. */}
+      <DoubleTapGuard key={login.step} />
       {login.step === 'confirmingHost' && (
         <HostConfirmationDialog
           host={login.target.host}
