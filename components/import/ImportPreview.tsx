@@ -9,6 +9,7 @@ import { ImportSummary } from '@/components/import/ImportSummary';
 import { PreviewList } from '@/components/import/PreviewList';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useImportForm } from '@/hooks/useImportForm';
@@ -88,6 +89,7 @@ export function ImportPreview({
           isBusy={isSubmitting || isSaved}
           onPress={() => void form.handleSubmit(saveProfiles, scrollToFields)()}
         />
+        <DoubleTapGuard />
       </>
     );
 

@@ -22,3 +22,15 @@ test('an exported file imports as a profile that connects', async ({ page, previ
 
   await expect(page.getByText('Connected', { exact: true })).toBeVisible();
 });
+
+test('a double tap on Preview imports nothing', async ({ page, preview }) => {
+  await preview.openApp({ hasDemoProfile: false });
+  await preview.getButton('Import from a spreadsheet').click();
+  await page
+    .getByLabel('Spreadsheet cells')
+    .fill('site,label,host,login,password\nHill,T1,127.0.0.1,service,abc');
+
+  await preview.getButton('Preview').dblclick({ delay: 50 });
+
+  await expect(preview.getButton('Import 1 target')).toBeEnabled();
+});
