@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -9,6 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/hooks/useSettings';
 import type { Target } from '@/utils/profiles/profile';
 import { passwordSchema } from '@/utils/profiles/profileFields';
+
+/** With `autoFocus`, Android requests the keyboard while the modal's window cannot take focus. */
+const FOCUS_DELAY_MS = 300;
 
 const formSchema = z.object({ password: passwordSchema });
 
@@ -28,7 +31,7 @@ export function PasswordPrompt({
   onCancel,
 }: PasswordPromptProps): ReactElement {
   const { shouldSavePasswords } = useSettings();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
@@ -36,6 +39,11 @@ export function PasswordPrompt({
   const sessionStorageNote = shouldSavePasswords
     ? 'It is saved on this phone once the controller accepts it.'
     : 'It is not saved. Uptower forgets it when you disconnect.';
+
+  useEffect(() => {
+    const timerId = setTimeout(() => setFocus('password'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [setFocus]);
 
   return (
     <Dialog
@@ -51,7 +59,6 @@ export function PasswordPrompt({
         render={({ field, fieldState }) => (
           <PasswordField
             ref={field.ref}
-            autoFocus
             returnKeyType="go"
             value={field.value}
             errorMessage={fieldState.error?.message}
