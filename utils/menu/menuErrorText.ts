@@ -21,7 +21,10 @@ export function getMenuErrorText(errorCode: MenuErrorCode): MenuErrorText {
     case 'responseTooLarge':
       return getLimitText(`${MAX_RESPONSE_SIZE_MB} MB`);
     case 'invalidResponse':
-      return { title, message: 'The controller sent an answer that is not a menu. Try again.' };
+      return {
+        title,
+        message: 'It arrived incomplete or in a form that the app cannot read. Try again.',
+      };
     case 'noResponse':
       return {
         title,

@@ -27,15 +27,18 @@ test('fails after 3 lost requests', async () => {
   expect(countMenuRequests(context)).toBe(3);
 });
 
-test('does not repeat a request whose response is invalid', async () => {
+test.each([
+  ['is truncated', 3, '{"nodes":['],
+  ['exceeds the size limit', 1, ' '.repeat(17 * 2 ** 20)],
+])('a response that %s gives a request count of %i', async (_description, expectedCount, body) => {
   const context = await createWriterContext();
-  const createResponse = jest.fn(() => Response.json('not a menu'));
+  const createResponse = jest.fn(() => new Response(body));
   overrideResponse(context, '/menu', createResponse);
 
   void context.session.menuStore.loadMenu();
   await jest.advanceTimersByTimeAsync(10 * REQUEST_TIMEOUT_MS);
 
-  expect(createResponse).toHaveBeenCalledTimes(1);
+  expect(createResponse).toHaveBeenCalledTimes(expectedCount);
 });
 
 describe('when a lost connection returns', () => {

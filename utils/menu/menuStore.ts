@@ -10,6 +10,8 @@ import type { Connection } from '@/utils/session/connection';
 import type { ReadonlyStore } from '@/utils/stores/readonlyStore';
 
 const MAX_ATTEMPT_COUNT = 3;
+/** On Android an interrupted download gives a truncated body, and therefore `invalidResponse`. */
+const TRANSIENT_ERROR_CODES: ControllerErrorCode[] = ['noResponse', 'invalidResponse'];
 
 export type MenuErrorCode = ControllerErrorCode | MenuLimitErrorCode;
 
@@ -23,11 +25,12 @@ export type MenuStore = ReadonlyStore<MenuState> & {
   loadMenu: () => Promise<void>;
 };
 
-/** Repeats a request that got no response, which is common on a lossy link. */
-async function readMenu(connection: Connection): Promise<ControllerResult<MenuResponse>> {
+async function readMenuWithRetries(
+  connection: Connection,
+): Promise<ControllerResult<MenuResponse>> {
   for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
     const response = await connection.readMenu();
-    if (response.isOk || response.errorCode !== 'noResponse') return response;
+    if (response.isOk || !TRANSIENT_ERROR_CODES.includes(response.errorCode)) return response;
   }
   return connection.readMenu();
 }
@@ -41,7 +44,7 @@ export function createMenuStore(connection: Connection): MenuStore {
     if (isRequestInFlight) return;
     isRequestInFlight = true;
     setState({ status: 'loading' }, true);
-    const response = await readMenu(connection);
+    const response = await readMenuWithRetries(connection);
     isRequestInFlight = false;
     if (connection.signal.aborted) return;
 
