@@ -16,6 +16,7 @@ import { RestoreButton } from '@/components/writes/RestoreButton';
 import { TurbineFilter } from '@/components/writes/TurbineFilter';
 import { WriteLogEntry } from '@/components/writes/WriteLogEntry';
 import { SessionContext } from '@/contexts/SessionContext';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useCurrentSession } from '@/hooks/useSession';
 import { useShareCsv } from '@/hooks/useShareCsv';
 import { SPACING } from '@/utils/theme/tokens';
@@ -32,6 +33,7 @@ import { MAX_WRITE_LOG_ENTRY_COUNT, type WriteRequest } from '@/utils/writes/wri
 export function WriteLogBrowser({ entries }: { entries: WriteRequest[] }): ReactElement {
   const session = useCurrentSession();
   const shareCsv = useShareCsv();
+  const nowMs = useCurrentTimeMs();
   const [turbineKey, setTurbineKey] = useState<string | null>(null);
   const [restore, setRestore] = useState<Restore | null>(null);
 
@@ -41,7 +43,7 @@ export function WriteLogBrowser({ entries }: { entries: WriteRequest[] }): React
     () => filterByTurbine(entries, selectedTurbine),
     [entries, selectedTurbine],
   );
-  const rows = useMemo(() => getWriteLogRows(filteredEntries), [filteredEntries]);
+  const rows = useMemo(() => getWriteLogRows(filteredEntries, nowMs), [filteredEntries, nowMs]);
 
   async function exportLog(): Promise<void> {
     const nameParts = ['write-log', selectedTurbine?.label, dayjs().format('YYYY-MM-DD')];

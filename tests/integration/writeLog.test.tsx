@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 import { router } from 'expo-router';
 
 import {
@@ -46,6 +47,15 @@ test('lists entries by day', async () => {
 
   expect(screen.getByText('Today')).toBeOnTheScreen();
   expect(screen.getByText('Wednesday, 11 March 2026')).toBeOnTheScreen();
+});
+
+test('renames Today to Yesterday while the log stays open overnight', async () => {
+  await renderLog();
+
+  jest.setSystemTime(dayjs().add(1, 'day').hour(12).toDate());
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
 
 test('filters by turbine', async () => {

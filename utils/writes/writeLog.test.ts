@@ -59,7 +59,7 @@ describe('writeLogStore', () => {
 });
 
 test('getWriteLogRows starts each local day with a heading', () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 7, 12) });
+  const nowMs = new Date(2027, 0, 7, 12).getTime();
   const entries = [
     new Date(2027, 0, 7, 9),
     new Date(2027, 0, 7, 0, 0),
@@ -67,7 +67,7 @@ test('getWriteLogRows starts each local day with a heading', () => {
     new Date(2027, 0, 4, 9),
   ].map((time) => createWriteRequest({ sentAt: time.toISOString() }));
 
-  const rowTitles = getWriteLogRows(entries).map((row) => row.title ?? row.kind);
+  const rowTitles = getWriteLogRows(entries, nowMs).map((row) => row.title ?? row.kind);
 
   expect(rowTitles).toEqual([
     'Today',

@@ -36,19 +36,18 @@ export function filterByTurbine(
   return entries.filter((entry) => getTurbineKey(entry) === turbine.key);
 }
 
-function formatDay(time: dayjs.Dayjs): string {
-  const today = dayjs();
+function formatDay(time: dayjs.Dayjs, today: dayjs.Dayjs): string {
   if (time.isSame(today, 'day')) return 'Today';
   if (time.isSame(today.subtract(1, 'day'), 'day')) return 'Yesterday';
   return time.format('dddd, D MMMM YYYY');
 }
 
 /** Puts a heading before the first entry of each day in the phone's time zone. */
-export function getWriteLogRows(entries: WriteRequest[]): WriteLogRow[] {
+export function getWriteLogRows(entries: WriteRequest[], nowMs: number): WriteLogRow[] {
   const rows: WriteLogRow[] = [];
   let previousTitle = '';
   for (const entry of entries) {
-    const title = formatDay(dayjs(entry.sentAt));
+    const title = formatDay(dayjs(entry.sentAt), dayjs(nowMs));
     if (title !== previousTitle) rows.push({ kind: 'day', key: `day-${entry.id}`, title });
     rows.push({ kind: 'entry', key: entry.id, entry });
     previousTitle = title;
