@@ -9,7 +9,7 @@ export const MODAL_DISMISS_DURATION_MS = 100;
 
 /**
  * Returns whether the calling modal may be presented. iOS ignores a modal that is presented while
- * a sibling is presented or being dismissed, so siblings are queued.
+ * another is presented or being dismissed, so modals are queued.
  */
 export function useModalPresentation(): boolean {
   const queue = useRequiredContext(ModalQueueContext, 'ModalQueueContext');

@@ -24,7 +24,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
         <ThemeContext value={theme}>
           <ToastContext value={toastStore}>
             <StatusBar />
-            <OverlayHost toastEdge="bottom">{children}</OverlayHost>
+            <OverlayHost>{children}</OverlayHost>
           </ToastContext>
         </ThemeContext>
       </KeyboardProvider>

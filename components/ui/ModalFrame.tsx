@@ -5,7 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
-import { OverlayHost } from '@/components/ui/OverlayHost';
+import { ToastList } from '@/components/ui/ToastList';
 import { useModalPresentation } from '@/hooks/useModalPresentation';
 import { useTheme } from '@/hooks/useTheme';
 import { SPACING } from '@/utils/theme/tokens';
@@ -22,7 +22,10 @@ type ModalFrameProps = {
   children: ReactNode;
 };
 
-/** Open while mounted. To open a modal above another, render it as a descendant of that modal. */
+/**
+ * Open while mounted, once each earlier modal has closed. Modals never stack, because iOS leaves
+ * the lower one frozen on screen if both unmount together: use steps within one modal instead.
+ */
 export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -43,29 +46,28 @@ export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProp
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <OverlayHost toastEdge="top">
-        <KeyboardAvoidingView
-          behavior="padding"
-          // The keyboard covers the bottom inset, which the children already add.
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.scrim, { backgroundColor: colors.scrim }]}
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which the children already add.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+      >
+        <Animated.View
+          entering={CONTENT_ANIMATION}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, insetStyle, { justifyContent }]}
         >
-          <Animated.View
-            entering={CONTENT_ANIMATION}
-            onAccessibilityEscape={onClose}
-            style={[styles.content, insetStyle, { justifyContent }]}
-          >
-            <Pressable
-              accessible={false}
-              aria-hidden
-              onPress={() => onClose()}
-              style={StyleSheet.absoluteFill}
-            />
-            {children}
-          </Animated.View>
-        </KeyboardAvoidingView>
-        <DoubleTapGuard />
-      </OverlayHost>
+          <Pressable
+            accessible={false}
+            aria-hidden
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <ToastList edge="top" />
+      <DoubleTapGuard />
     </Modal>
   );
 }

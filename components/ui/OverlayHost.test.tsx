@@ -19,7 +19,7 @@ function renderInHost(element) {
     wrapper: ({ children }) => (
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
         <ToastContext value={toastStore}>
-          <OverlayHost toastEdge="bottom">{children}</OverlayHost>
+          <OverlayHost>{children}</OverlayHost>
         </ToastContext>
       </SafeAreaInsetsContext>
     ),
@@ -27,7 +27,7 @@ function renderInHost(element) {
   return toastStore;
 }
 
-test('does not present a modal while its sibling is being dismissed', () => {
+test('does not present a modal while another is being dismissed', () => {
   renderInHost(createSheet('First'));
 
   screen.rerender(createSheet('Second'));
@@ -35,7 +35,7 @@ test('does not present a modal while its sibling is being dismissed', () => {
   expect(screen.queryByText('Second')).toBeNull();
 });
 
-test('presents a modal after its sibling has been dismissed', () => {
+test('presents a modal after another has been dismissed', () => {
   renderInHost(createSheet('First'));
 
   screen.rerender(createSheet('Second'));

@@ -5,13 +5,8 @@ import { createStore, useStore } from 'zustand';
 import { ToastList } from '@/components/ui/ToastList';
 import { ModalQueueContext, type ModalQueue } from '@/contexts/ModalQueueContext';
 
-type OverlayHostProps = { toastEdge: 'top' | 'bottom'; children: ReactNode };
-
-/**
- * Hosts the modals and toasts of one native window: the app's own, or a modal's. A modal covers
- * its parent window, so only the host without an open modal renders the toasts.
- */
-export function OverlayHost({ toastEdge, children }: OverlayHostProps): ReactElement {
+/** Queues the app's modals and renders its toasts. An open modal renders the toasts instead. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [queue] = useState<ModalQueue>(() =>
     createStore(() => ({ modalIds: new Array<string>() })),
   );
@@ -21,7 +16,7 @@ export function OverlayHost({ toastEdge, children }: OverlayHostProps): ReactEle
   return (
     <ModalQueueContext value={queue}>
       {children}
-      {!hasOpenModal && <ToastList edge={isKeyboardVisible ? 'top' : toastEdge} />}
+      {!hasOpenModal && <ToastList edge={isKeyboardVisible ? 'top' : 'bottom'} />}
     </ModalQueueContext>
   );
 }
