@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { RADIUS } from '@/utils/theme/tokens';
-import { getPlotY, type ChartLayout } from '@/utils/trends/chartLayout';
+import { createYScale, type ChartLayout } from '@/utils/trends/chartLayout';
 import { getSeriesColor } from '@/utils/trends/seriesColor';
 import { getTimeFraction, type TimeRange } from '@/utils/trends/timeAxis';
 import { getRecordedReading } from '@/utils/trends/trendCursor';
@@ -28,6 +28,7 @@ export function CursorOverlay({
 }: CursorOverlayProps): ReactElement {
   const theme = useTheme();
   const x = layout.plotLeft + getTimeFraction(timeRange, timeMs) * layout.plotWidth;
+  const getY = createYScale(layout, subplot);
 
   return (
     <>
@@ -39,7 +40,7 @@ export function CursorOverlay({
         if (typeof value !== 'number') return null;
         const dotStyle = {
           left: x - DOT_SIZE / 2,
-          top: getPlotY(layout, subplot, subplot.axis.getFraction(value)) - DOT_SIZE / 2,
+          top: getY(subplot.axis.getFraction(value)) - DOT_SIZE / 2,
           backgroundColor: getSeriesColor(theme, series.colorIndex),
           borderColor: theme.colors.surface,
         };

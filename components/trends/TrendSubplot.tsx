@@ -47,9 +47,7 @@ export function TrendSubplot({
         ))}
       </View>
       <View aria-hidden style={[styles.plot, plotStyle]}>
-        <View style={[styles.canvas, { left: plotLeft }]}>
-          <SubplotCanvas frame={frame} subplot={subplot} layout={layout} theme={theme} />
-        </View>
+        <SubplotCanvas frame={frame} subplot={subplot} layout={layout} theme={theme} />
         {isEmpty ? (
           <Text size="caption" color="textMuted">
             No samples in this window
@@ -74,7 +72,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse', alignItems: 'center' },
   divider: { position: 'absolute', top: -1, left: -SPACING.md, right: -SPACING.md, height: 2 },
   sideLegend: { paddingLeft: SPACING.lg },
-  // CartesianChart mounts a gesture root of its own, which must not receive the cursor's touches.
   plot: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  canvas: { position: 'absolute', top: 0, bottom: 0 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/utils/theme/tokens';
-import { getPlotY, getVisibleTicks, type ChartLayout } from '@/utils/trends/chartLayout';
+import { createYScale, getVisibleTicks, type ChartLayout } from '@/utils/trends/chartLayout';
 import type { Subplot } from '@/utils/trends/trendFrame';
 
 type ValueAxisLabelsProps = { subplot: Subplot; layout: ChartLayout };
@@ -14,11 +14,12 @@ export const ValueAxisLabels = memo(function ValueAxisLabels({
   layout,
 }: ValueAxisLabelsProps): ReactElement {
   const { labelHeight, plotLeft, plotWidth } = layout;
+  const getY = createYScale(layout, subplot);
 
   return (
     <>
       {getVisibleTicks(layout, subplot).map(({ fraction, label }) => {
-        const y = getPlotY(layout, subplot, fraction);
+        const y = getY(fraction);
         const placement = subplot.axis.isDiscrete
           ? { top: y - labelHeight, left: plotLeft, width: plotWidth }
           : [styles.number, { top: y - labelHeight / 2, width: plotLeft - SPACING.xs }];

@@ -81,9 +81,10 @@ export function createChartLayout(subplots: Subplot[], viewport: ChartViewport):
 }
 
 /** The axis is inset by half a label at both ends, so that its outer labels fit in the plot. */
-export function getPlotY(layout: ChartLayout, subplot: Subplot, fraction: number): number {
+export function createYScale(layout: ChartLayout, subplot: Subplot): (fraction: number) => number {
   const axisHeight = layout.getPlotHeight(subplot) - layout.labelHeight;
-  return layout.labelHeight / 2 + (1 - fraction) * axisHeight;
+  const axisBottom = axisHeight + layout.labelHeight / 2;
+  return (fraction) => axisBottom - fraction * axisHeight;
 }
 
 /** The ticks that get a grid line and a label. */
