@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 // Below the 10 points at which a scroll view on iOS claims a drag.
@@ -8,15 +8,14 @@ const DRAG_THRESHOLD = 8;
 type CursorSurfaceProps = {
   /** Receives the distance of the touch from the left edge. */
   onMove: (x: number) => void;
-  onLayout: (event: LayoutChangeEvent) => void;
   children: ReactNode;
 };
 
 /**
- * A tap or a horizontal drag moves the cursor; a vertical drag is left to the scroll view inside.
+ * A tap or a horizontal drag moves the cursor; a vertical drag is left to the enclosing scroll view.
  * victory-native's own press state is not used, because it resets whenever `data` changes.
  */
-export function CursorSurface({ onMove, onLayout, children }: CursorSurfaceProps): ReactElement {
+export function CursorSurface({ onMove, children }: CursorSurfaceProps): ReactElement {
   const moveCursor = ({ x }: { x: number }) => onMove(x);
 
   // onMove sets React state, so the callbacks must run on the JavaScript thread, not as worklets.
@@ -32,14 +31,8 @@ export function CursorSurface({ onMove, onLayout, children }: CursorSurfaceProps
   );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View testID="trend-viewport" onLayout={onLayout} style={styles.surface}>
-        {children}
-      </View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View>{children}</View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  surface: { flex: 1 },
-});

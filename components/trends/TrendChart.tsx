@@ -41,7 +41,7 @@ export function TrendChart({ hasSideLegend, controls }: TrendChartProps): ReactE
   const cursor = useTrendCursor(frame);
 
   function moveCursor(x: number): void {
-    cursor.moveToFraction((x - HORIZONTAL_PADDING - layout.plotLeft) / layout.plotWidth);
+    cursor.moveToFraction((x - layout.plotLeft) / layout.plotWidth);
   }
 
   return (
@@ -53,15 +53,14 @@ export function TrendChart({ hasSideLegend, controls }: TrendChartProps): ReactE
         {controls}
       </View>
       <MarkerCaption markers={frame.markers} timeMs={cursor.timeMs ?? frame.timeRange.endMs} />
-      <CursorSurface
-        onMove={moveCursor}
+      <ScrollView
+        testID="trend-viewport"
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        contentContainerStyle={styles.subplots}
+        alwaysBounceVertical={false}
+        persistentScrollbar
       >
-        <ScrollView
-          contentContainerStyle={styles.subplots}
-          alwaysBounceVertical={false}
-          persistentScrollbar
-        >
+        <CursorSurface onMove={moveCursor}>
           {layout.plotWidth > 0 &&
             frame.subplots.map((subplot) => (
               <TrendSubplot
@@ -72,8 +71,8 @@ export function TrendChart({ hasSideLegend, controls }: TrendChartProps): ReactE
                 cursorTimeMs={cursor.timeMs}
               />
             ))}
-        </ScrollView>
-      </CursorSurface>
+        </CursorSurface>
+      </ScrollView>
       <TimeAxisLabels timeRange={frame.timeRange} layout={layout} />
     </Card>
   );
