@@ -17,9 +17,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { RADIUS, SPACING, type ColorName } from '@/utils/theme/tokens';
 
-const ACTION_WIDTH = 76;
-/** Three actions fit a 320 wide screen up to this scale. The row's menu has them at full scale. */
-const MAX_ACTION_FONT_SCALE = 1.3;
+const ACTION_WIDTH = 80;
+/** A label fits ACTION_WIDTH up to this scale. The row's menu has each action at full scale. */
+const MAX_ACTION_FONT_SCALE = 1.25;
 
 export type SwipeAction = {
   label: string;
@@ -67,25 +67,17 @@ export function SwipeableRow({
     action.onPress();
   }
 
+  // Swipeable measures the cells when a drag starts. Their buttons exist only in the open row.
   function renderActions(): ReactElement {
     return (
-      <View aria-hidden={!isOpen} style={styles.actions}>
+      <View style={styles.actions}>
         {actions.map((action) => (
-          <Touchable
+          <View
             key={action.label}
-            onPress={() => runAction(action)}
-            style={[styles.action, { backgroundColor: colors[action.background] }]}
+            style={[styles.cell, { backgroundColor: colors[action.background] }]}
           >
-            <Icon icon={action.icon} color={action.foreground} />
-            <Text
-              size="caption"
-              weight="semibold"
-              color={action.foreground}
-              maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
-            >
-              {action.label}
-            </Text>
-          </Touchable>
+            {isOpen && <SwipeActionButton {...action} onPress={() => runAction(action)} />}
+          </View>
         ))}
       </View>
     );
@@ -107,14 +99,26 @@ export function SwipeableRow({
   );
 }
 
+function SwipeActionButton({ label, icon, foreground, onPress }: SwipeAction): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.button}>
+      <Icon icon={icon} color={foreground} />
+      <Text
+        size="caption"
+        weight="semibold"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_ACTION_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { borderRadius: RADIUS.card },
   actions: { flexDirection: 'row' },
-  action: {
-    minWidth: ACTION_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-  },
+  cell: { width: ACTION_WIDTH },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
 });

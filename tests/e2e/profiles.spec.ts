@@ -34,6 +34,15 @@ test('a swipe reveals an action that applies to the swiped profile', async ({ pa
   await expect(page.getByText('Park 2 copy', { exact: true })).toBeVisible();
 });
 
+test('a double tap runs a swipe action once', async ({ page, preview }) => {
+  await preview.openApp(createStoredProfiles(1));
+  await swipeLeft(preview.getButton(/^Park 1/));
+
+  await preview.getButton('Duplicate').dblclick();
+
+  await expect(page.getByText(/^Park 1 copy/)).toHaveText(['Park 1 copy']);
+});
+
 test('swiping a second row closes the first', async ({ page, preview }) => {
   await preview.openApp(createStoredProfiles(2));
   await swipeLeft(preview.getButton(/^Park 1/));
