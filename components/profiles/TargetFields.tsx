@@ -8,11 +8,9 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { useProfileField, useProfileForm } from '@/hooks/useProfileForm';
 import { useSettings } from '@/hooks/useSettings';
-import { ROUTE_LABELS, routeSchema } from '@/utils/profiles/profile';
+import { ROUTE_OPTIONS } from '@/utils/profiles/profile';
 import { parseConnectionFields, type TargetFormValues } from '@/utils/profiles/profileForm';
 import { SPACING } from '@/utils/theme/tokens';
-
-const ROUTE_OPTIONS = routeSchema.options.map((value) => ({ value, label: ROUTE_LABELS[value] }));
 
 type TargetFieldsProps = { index: number; target: TargetFormValues };
 

@@ -46,6 +46,15 @@ export type ProfileUpdate = { name: string; targets: TargetUpdate[] };
 
 export const ROUTE_LABELS: Record<Route, string> = { direct: 'Direct', park: 'Park network' };
 
+export const ROUTE_OPTIONS = routeSchema.options.map((value) => ({
+  value,
+  label: ROUTE_LABELS[value],
+}));
+
 export function formatAddress({ host, port }: ControllerAddress): string {
   return port === DEFAULT_PORT ? host : `${host}:${port}`;
+}
+
+export function formatAddressAndRoute(target: Pick<Target, 'host' | 'port' | 'route'>): string {
+  return `${formatAddress(target)} · ${ROUTE_LABELS[target.route]}`;
 }

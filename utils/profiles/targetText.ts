@@ -1,6 +1,6 @@
 import { parseHost } from '@/utils/hosts/parseHost';
 import { parsePort } from '@/utils/hosts/parsePort';
-import { DEFAULT_PORT, formatAddress, ROUTE_LABELS } from '@/utils/profiles/profile';
+import { DEFAULT_PORT, formatAddressAndRoute, ROUTE_LABELS } from '@/utils/profiles/profile';
 import type { TargetFormValues } from '@/utils/profiles/profileForm';
 
 export function formatTargetTitle(label: string, index: number): string {
@@ -15,9 +15,8 @@ export function getPortText({ host, port }: TargetFormValues): string {
 
 /** Shows the address that Save would store, which can differ from the typed text. */
 export function formatTargetSummary(target: TargetFormValues): string {
-  const routeLabel = ROUTE_LABELS[target.route];
   const result = parseHost(target.host);
-  if (!result.isValid) return routeLabel;
+  if (!result.isValid) return ROUTE_LABELS[target.route];
   const port = parsePort(getPortText(target)) ?? DEFAULT_PORT;
-  return `${formatAddress({ host: result.host, port })} · ${routeLabel}`;
+  return formatAddressAndRoute({ host: result.host, port, route: target.route });
 }
