@@ -37,6 +37,13 @@ export function ConfirmationDetails({ step }: { step: ConfirmationStep }): React
 
   return (
     <>
+      <View
+        accessible
+        aria-label={`${target.label}, ${turbineText}`}
+        style={[styles.turbine, { backgroundColor: colors.background }]}
+      >
+        <ListRow leading={<Logo />} title={target.label} subtitle={turbineText} />
+      </View>
       {notice && <Banner tone="warning" {...notice} />}
       {isIdentityUnconfirmed && (
         <Banner
@@ -47,13 +54,6 @@ export function ConfirmationDetails({ step }: { step: ConfirmationStep }): React
           <BannerButton label="Yes, same turbine" tone="warning" onPress={answerIdentityQuestion} />
         </Banner>
       )}
-      <View
-        accessible
-        aria-label={`${target.label}, ${turbineText}`}
-        style={[styles.turbine, { backgroundColor: colors.background }]}
-      >
-        <ListRow leading={<Logo />} title={target.label} subtitle={turbineText} />
-      </View>
       <ValueChange confirmation={confirmation} />
     </>
   );

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
 import { ConfirmationButtons } from '@/components/writes/ConfirmationButtons';
 import { ConfirmationDetails } from '@/components/writes/ConfirmationDetails';
@@ -69,39 +70,50 @@ export function EditValueSheet({
     );
   }
 
-  const footer = step ? (
-    <ConfirmationButtons
-      phase={step.phase}
-      isRestricted={restriction !== null}
-      onConfirm={confirmWrite}
-      onBack={returnToDraft}
-    />
-  ) : (
-    <Button
-      label="Write"
-      isDisabled={!draft.isValid || isLoading || restriction !== null}
-      onPress={reviewDraft}
-    />
+  const restrictionBanner = restriction && (
+    <Banner tone="warning" {...RESTRICTION_TEXTS[restriction]} />
   );
-  const location = [target.label, getMenuPath(item)].filter(Boolean).join(' · ');
+
+  if (step) {
+    return (
+      <Sheet
+        title="Confirm change"
+        subtitle={item.name}
+        // Closing during a write would look like cancelling it, which is not possible.
+        isCloseDisabled={step.phase !== 'ready'}
+        onClose={requestClose}
+      >
+        {step.phase !== 'writing' && restrictionBanner}
+        <ConfirmationDetails step={step} />
+        {/* In the footer, Confirm would stay in view while the values are scrolled out of it. */}
+        <ConfirmationButtons
+          phase={step.phase}
+          isRestricted={restriction !== null}
+          onConfirm={confirmWrite}
+          onBack={returnToDraft}
+        />
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet
-      title={step ? 'Confirm change' : item.name}
-      subtitle={step ? item.name : location}
-      footer={footer}
-      // Closing during a write would look like cancelling it, which is not possible.
-      isCloseDisabled={step !== null && step.phase !== 'ready'}
+      title={item.name}
+      subtitle={[target.label, getMenuPath(item)].filter(Boolean).join(' · ')}
       onClose={requestClose}
+      footer={
+        <>
+          {draft.hint !== undefined && <FieldError message={draft.hint} />}
+          <Button
+            label="Write"
+            isDisabled={!draft.isValid || isLoading || restriction !== null}
+            onPress={reviewDraft}
+          />
+        </>
+      }
     >
-      {restriction && step?.phase !== 'writing' && (
-        <Banner tone="warning" {...RESTRICTION_TEXTS[restriction]} />
-      )}
-      {step ? (
-        <ConfirmationDetails step={step} />
-      ) : (
-        <DraftFields definition={definition} reading={reading} draft={draft} />
-      )}
+      {restrictionBanner}
+      <DraftFields definition={definition} reading={reading} draft={draft} />
     </Sheet>
   );
 }

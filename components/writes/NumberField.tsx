@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -34,51 +33,48 @@ export function NumberField({ definition, currentValue, draft }: NumberFieldProp
   }
 
   return (
-    <>
-      <View style={styles.row}>
-        <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
-          <TextField
-            label="New value"
-            value={text}
-            onChangeText={setText}
-            isInvalid={hint !== undefined}
-            isLarge
-            inputMode="decimal"
-            returnKeyType="done"
-            trailing={
-              <Text color="textMuted" style={styles.unit}>
-                {definition.unit}
-              </Text>
-            }
-          />
-        </View>
-        <View style={styles.buttons}>
-          {hasSignButton && (
-            <IconButton
-              icon={Diff}
-              label="Change sign"
-              backgroundColor="surfaceMuted"
-              onPress={() => setText(toggleSign(text))}
-            />
-          )}
-          <IconButton
-            icon={Minus}
-            label="Step down"
-            color="accent"
-            backgroundColor="accentSurface"
-            onPress={() => stepValue(-1)}
-          />
-          <IconButton
-            icon={Plus}
-            label="Step up"
-            color="accent"
-            backgroundColor="accentSurface"
-            onPress={() => stepValue(1)}
-          />
-        </View>
+    <View style={styles.row}>
+      <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
+        <TextField
+          label="New value"
+          value={text}
+          onChangeText={setText}
+          isInvalid={hint !== undefined}
+          isLarge
+          inputMode="decimal"
+          returnKeyType="done"
+          trailing={
+            <Text color="textMuted" style={styles.unit}>
+              {definition.unit}
+            </Text>
+          }
+        />
       </View>
-      {hint !== undefined && <FieldError message={hint} />}
-    </>
+      <View style={styles.buttons}>
+        {hasSignButton && (
+          <IconButton
+            icon={Diff}
+            label="Change sign"
+            backgroundColor="surfaceMuted"
+            onPress={() => setText(toggleSign(text))}
+          />
+        )}
+        <IconButton
+          icon={Minus}
+          label="Step down"
+          color="accent"
+          backgroundColor="accentSurface"
+          onPress={() => stepValue(-1)}
+        />
+        <IconButton
+          icon={Plus}
+          label="Step up"
+          color="accent"
+          backgroundColor="accentSurface"
+          onPress={() => stepValue(1)}
+        />
+      </View>
+    </View>
   );
 }
 

@@ -11,13 +11,14 @@ import type { VariableOption } from '@/utils/variables/variable';
 type OptionPickerProps = { options: VariableOption[]; draft: WriteDraft };
 
 export function OptionPicker({ options, draft }: OptionPickerProps): ReactElement {
-  const hint = options.length === 0 ? 'The controller lists no options for this item.' : draft.hint;
   return (
     <View role="radiogroup" aria-label="New value" style={styles.picker}>
       <Text size="caption" weight="medium" color="textMuted">
         New value
       </Text>
-      {hint !== undefined && <FieldError message={hint} />}
+      {options.length === 0 && (
+        <FieldError message="The controller lists no options for this item." />
+      )}
       {options.map(({ value, label }, index) => (
         <RadioRow
           key={index}
