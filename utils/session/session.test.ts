@@ -28,6 +28,7 @@ const actionArbitrary = fc.record({
       'expireTokens',
       'sleep',
       'setWallClock',
+      'readVariable',
       'toggleSubscription',
       'reconnect',
       'replaceSession',
@@ -82,13 +83,9 @@ async function runScenario(
       checkReadings();
       context.setAppStatus('active');
     },
-    // The simulator shares this clock. Setting it back makes a frozen timestamp the newest one, and
-    // without serverTime the first response with that sample has no evidence of its age.
-    setWallClock({ wallClockStepMs }) {
-      jest.setSystemTime(
-        Date.now() + (hasServerTime ? wallClockStepMs : Math.abs(wallClockStepMs)),
-      );
-    },
+    // The simulator shares this clock, so the controller's clock makes the same step.
+    setWallClock: ({ wallClockStepMs }) => jest.setSystemTime(Date.now() + wallClockStepMs),
+    readVariable: () => void context.getSession().connection.readVariable(MENU_VARIABLE_ID),
     toggleSubscription() {
       unsubscribe?.();
       unsubscribe = unsubscribe
@@ -103,7 +100,12 @@ async function runScenario(
   };
 
   simulator.setFaults({ shouldOmitOptionalParts: !hasServerTime });
-  context.overrideResponses(updateSimulatorValues);
+  context.overrideResponses(() => {
+    // Without serverTime, the newest timestamp in a session's first response is live by definition.
+    const isFirstResponse = context.getReading(WIND_SPEED.id) === undefined;
+    if (isFirstResponse && !hasServerTime) simulator.setFaults({ frozenVariableIds: [] });
+    updateSimulatorValues();
+  });
   await services.settingsStore.update((settings) => ({ ...settings, pollIntervalMs }));
   await context.connectSession();
   let maxPendingPollCount = 0;

@@ -90,6 +90,70 @@ test('a variable first read after the controller time stopped is stale', () => {
   expect(getReading('c')).toEqual(createStaleReading(9));
 });
 
+describe('without serverTime', () => {
+  /** `receivePoll` receives the running variables a and b, after `delayMs`. The first poll is at 0. */
+  function createPolledStore(...firstSamples) {
+    const context = createTestStore();
+    function receivePoll(timestampMs, otherSamples = [], delayMs = 1000) {
+      jest.advanceTimersByTime(delayMs);
+      const runningSamples = ['a', 'b'].map((id) => createSample({ id, timestampMs }));
+      context.receiveSamples([...runningSamples, ...otherSamples], null);
+    }
+    receivePoll(0, firstSamples);
+    return { ...context, receivePoll };
+  }
+  const FROZEN_SAMPLE = createSample({ id: 'frozen' });
+
+  test.each([13_000, HOUR_MS])(
+    'a frozen sample first read after the clock was set back by %i ms has its true age',
+    (stepMs) => {
+      const { receivePoll, getReading } = createPolledStore();
+      receivePoll(1000 - stepMs);
+
+      receivePoll(11_500 - stepMs, [FROZEN_SAMPLE], 10_500);
+
+      expect(getReading('frozen')).toEqual(createStaleReading(11));
+    },
+  );
+
+  test('a first timestamp far ahead of the running ones leaves them live', () => {
+    const { receivePoll, getReading } = createPolledStore();
+
+    receivePoll(1000, [{ ...FROZEN_SAMPLE, timestampMs: HOUR_MS }]);
+
+    expect(getReading('a')).toEqual(LIVE_READING);
+  });
+
+  test('a frozen sample leaves the running ones live after the clock is set back', () => {
+    const { receivePoll, getReading } = createPolledStore(FROZEN_SAMPLE);
+    receivePoll(6000, [FROZEN_SAMPLE], 6000);
+
+    receivePoll(7000 - HOUR_MS, [FROZEN_SAMPLE]);
+
+    expect(getReading('a')).toEqual(LIVE_READING);
+  });
+
+  test('samples that all froze between two distant polls are stale', () => {
+    const { receivePoll, getReading } = createPolledStore();
+
+    receivePoll(10_000, [], 60_000);
+
+    expect(getReading('a')).toEqual(createStaleReading(50));
+  });
+
+  test.each([
+    [-60_000, createStaleReading(69)],
+    [9000, LIVE_READING],
+  ])('a single variable with timestamp %i read at 9000 is %j', (timestampMs, expectedReading) => {
+    const { receiveSamples, getReading } = createPolledStore();
+    jest.advanceTimersByTime(9000);
+
+    receiveSamples([createSample({ id: 'c', timestampMs })], null);
+
+    expect(getReading('c')).toEqual(expectedReading);
+  });
+});
+
 test('quality stale is stale at any age', () => {
   const { receiveSamples, getReading } = createTestStore();
 

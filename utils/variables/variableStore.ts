@@ -3,12 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { VariablesResponse } from '@/utils/controller/controllerClient';
 import type { SessionClock } from '@/utils/session/sessionClock';
 import type { ReadonlyStore } from '@/utils/stores/readonlyStore';
-import {
-  createTimedSample,
-  getClockReference,
-  type ClockReference,
-  type TimedSample,
-} from '@/utils/variables/sampleTime';
+import { createControllerClock, type TimedSample } from '@/utils/variables/controllerClock';
 import {
   createReading,
   isSameReading,
@@ -22,7 +17,7 @@ const UNSUBSCRIBED_RETENTION_MS = 60_000;
 
 export type ReadingsById = ReadonlyMap<string, VariableReading>;
 
-export type ReadRequest = {
+type ReadRequest = {
   variableIds: readonly string[];
   sentAtMs: number;
   sequenceNumber: number;
@@ -52,7 +47,7 @@ type VariableStoreOptions = {
 export function createVariableStore({ clock, isSubscribed }: VariableStoreOptions): VariableStore {
   const { setState, ...store } = createStore<ReadingsById>(() => new Map());
   const entries = new Map<string, Entry>();
-  let clockReference: ClockReference | null = null;
+  const controllerClock = createControllerClock((id) => entries.get(id)?.sample ?? null);
   let nextSequenceNumber = 0;
   // The first request since polling last started; null while polling is stopped.
   let firstLiveSequenceNumber: number | null = null;
@@ -99,18 +94,12 @@ export function createVariableStore({ clock, isSubscribed }: VariableStoreOption
   }
 
   function applyResponse(request: ReadRequest, response: VariablesResponse): ReadingsById {
-    const reference = getClockReference(response, request.sentAtMs, clockReference);
-    // The newest timestamp of a single variable says nothing about the controller's clock.
-    if (response.samples.length > 1) clockReference = reference;
-    const samplesById = new Map(response.samples.map((sample) => [sample.id, sample]));
+    const samples = controllerClock.createTimedSamples(response, request.sentAtMs);
+    const samplesById = new Map(samples.map((sample) => [sample.id, sample]));
     for (const variableId of request.variableIds) {
       const previous = entries.get(variableId);
       if (previous && previous.request.sequenceNumber > request.sequenceNumber) continue;
-      const sample = samplesById.get(variableId);
-      entries.set(variableId, {
-        request,
-        sample: sample ? createTimedSample(sample, reference, previous?.sample ?? null) : null,
-      });
+      entries.set(variableId, { request, sample: samplesById.get(variableId) ?? null });
     }
     publishReadings();
     const readings = store.getState();
