@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +15,7 @@ import {
 } from '@/utils/settings/durationSteps';
 import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
 
-/** With less room than this for the text, the stepper moves below it. */
+/** At font scale 1. If the text would be narrower, the stepper wraps below it. */
 const MIN_TEXT_WIDTH = 130;
 
 type StepButtonProps = { setting: DurationSetting; direction: StepDirection; label: string };
@@ -49,10 +49,11 @@ function StepButton({ setting, direction, label }: StepButtonProps): ReactElemen
 type DurationRowProps = { setting: DurationSetting; title: string; description: string };
 
 export function DurationRow({ setting, title, description }: DurationRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const durationText = `${useSettings()[setting] / 1000} s`;
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
         <Text weight="medium">{title}</Text>
         <Text size="caption" color="textMuted">
           {description}
@@ -69,7 +70,7 @@ export function DurationRow({ setting, title, description }: DurationRowProps): 
           aria-live="polite"
           size="title"
           weight="semibold"
-          style={styles.value}
+          style={{ minWidth: TOUCH_SIZE.minimum * fontScale, textAlign: 'center' }}
         >
           {durationText}
         </Text>
@@ -92,7 +93,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
   stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  value: { minWidth: TOUCH_SIZE.minimum, textAlign: 'center' },
 });
