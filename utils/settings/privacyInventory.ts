@@ -23,29 +23,23 @@ export function countStoredItems(profiles: Profile[]): StoredCounts {
   };
 }
 
-function getHostAccess(host: string, confirmedHosts: string[]): HostAccess {
-  if (!isHostAllowed(host, confirmedHosts)) return 'blocked';
-  return confirmedHosts.includes(host) ? 'confirmed' : 'private';
-}
-
 /** Lists each stored host once. Hosts outside the private ranges come first. */
 export function listKnownHosts(profiles: Profile[], confirmedHosts: string[]): KnownHost[] {
-  const targetsByHost = new Map<string, KnownHost['targets']>(
-    confirmedHosts.map((host) => [host, []]),
+  const knownHosts = new Map<string, KnownHost>(
+    confirmedHosts.map((host) => [host, { host, access: 'confirmed', targets: [] }]),
   );
   for (const profile of profiles) {
     for (const { host, label } of profile.targets) {
-      const targets = targetsByHost.get(host) ?? [];
-      targets.push({ label, profileName: profile.name });
-      targetsByHost.set(host, targets);
+      const knownHost: KnownHost = knownHosts.get(host) ?? {
+        host,
+        access: isHostAllowed(host, []) ? 'private' : 'blocked',
+        targets: [],
+      };
+      knownHost.targets.push({ label, profileName: profile.name });
+      knownHosts.set(host, knownHost);
     }
   }
-  const knownHosts = [...targetsByHost].map(([host, targets]) => ({
-    host,
-    access: getHostAccess(host, confirmedHosts),
-    targets,
-  }));
   return ACCESS_ORDER.flatMap((access) =>
-    knownHosts.filter((knownHost) => knownHost.access === access),
+    [...knownHosts.values()].filter((knownHost) => knownHost.access === access),
   );
 }
