@@ -44,9 +44,10 @@ function isHeaderRow({ cells }: CsvRow): boolean {
   return label !== undefined && host !== undefined;
 }
 
-/** A row with an IP address or a port is a target, even if its label and host are column names. */
-function isRepeatedHeaderRow(row: CsvRow): boolean {
-  return !row.cells.some((cell) => /^\d/.test(cell)) && isHeaderRow(row);
+/** A row with an address or a port is a target, even if other cells of it are column names. */
+function isRepeatedHeaderRow(row: CsvRow, { host }: ColumnIndexes): boolean {
+  const isTarget = hasDottedName(getCell(row, host)) || row.cells.some((cell) => /^\d/.test(cell));
+  return !isTarget && isHeaderRow(row);
 }
 
 function findTableWithHeader(rows: CsvRow[]): TableResult | null {
@@ -64,7 +65,7 @@ function findTableWithHeader(rows: CsvRow[]): TableResult | null {
   const titleRows = rows.slice(0, headerIndex);
   const dataRows: CsvRow[] = [];
   for (const row of rows.slice(headerIndex + 1)) {
-    if (!isRepeatedHeaderRow(row)) {
+    if (!isRepeatedHeaderRow(row, columnIndexes)) {
       dataRows.push(row);
     } else if (shallow(matchColumns(row.cells).columnIndexes, columnIndexes)) {
       titleRows.push(row);
