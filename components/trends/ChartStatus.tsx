@@ -19,7 +19,7 @@ type ChartStatusProps = { cursor: TrendCursor; pausedAtMs: number | null };
 
 function getStatusText(cursorTimeMs: number | null, pausedAtMs: number | null) {
   if (cursorTimeMs !== null) {
-    const detail = pausedAtMs === null ? 'Recorded values' : 'Recorded · Paused';
+    const detail = pausedAtMs === null ? 'Recorded values' : 'Paused';
     return { title: formatClockTime(cursorTimeMs), detail };
   }
   if (pausedAtMs !== null) {
@@ -28,7 +28,7 @@ function getStatusText(cursorTimeMs: number | null, pausedAtMs: number | null) {
       detail: 'Only the numbers keep updating',
     };
   }
-  return { title: 'Latest values', detail: 'Drag the chart to read earlier ones' };
+  return { title: 'Latest values', detail: 'Drag to read earlier ones' };
 }
 
 /** Says which moment the lines and the legend show, and has a button for each cursor gesture. */

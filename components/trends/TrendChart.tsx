@@ -8,28 +8,33 @@ import { MarkerCaption } from '@/components/trends/MarkerCaption';
 import { TimeAxisLabels } from '@/components/trends/TimeAxisLabels';
 import { TrendSubplot } from '@/components/trends/TrendSubplot';
 import { Card } from '@/components/ui/Card';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useSession } from '@/hooks/useSession';
 import { useTheme } from '@/hooks/useTheme';
 import { useTrendCursor } from '@/hooks/useTrendCursor';
 import { useTrendFrame } from '@/hooks/useTrendFrame';
+import { useTrendedVariableIds } from '@/hooks/useTrendSelection';
 import { SPACING } from '@/utils/theme/tokens';
 import { createChartLayout, getMaxPlotWidth } from '@/utils/trends/chartLayout';
 
 const HORIZONTAL_PADDING = SPACING.md;
+/** On a phone in landscape, more legend rows above the plots would leave them too little height. */
+const MAX_TOP_LEGEND_ROW_COUNT = 2;
 
 type TrendChartProps = {
-  hasSideLegend: boolean;
   /** Rendered beside the status, where the screen has no height for a row of controls. */
   controls?: ReactNode;
 };
 
-export function TrendChart({ hasSideLegend, controls }: TrendChartProps): ReactElement {
+export function TrendChart({ controls }: TrendChartProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const pausedAtMs = useStore(
     useSession().trendStore,
     ({ pausedSnapshot }) => pausedSnapshot?.endTimeMs ?? null,
   );
+  const seriesCount = useTrendedVariableIds().length;
+  const hasSideLegend = useIsCompactHeight() && seriesCount > MAX_TOP_LEGEND_ROW_COUNT;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const viewport = useMemo(() => {
     const width = Math.max(0, size.width - 2 * HORIZONTAL_PADDING);

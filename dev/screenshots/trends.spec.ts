@@ -1,8 +1,5 @@
-import type { Page } from '@playwright/test';
-
-import { openMenuPath, submitDraft } from '@/dev/browser/menuActions';
-import { test, type Preview } from '@/dev/browser/previewTest';
-import { toggleVariables } from '@/dev/browser/trendActions';
+import { test } from '@/dev/browser/previewTest';
+import { toggleVariables, writePowerLimit } from '@/dev/browser/trendActions';
 import { captureScreen } from '@/dev/screenshots/captureScreen';
 
 const FIRST_THREE_NAMES = ['Active power', 'Wind speed', 'Pitch angle'];
@@ -13,14 +10,6 @@ const OTHER_FIVE_NAMES = [
   'Voltage L3',
   'Automatic yaw',
 ];
-
-async function writePowerLimit(page: Page, preview: Preview, value: string): Promise<void> {
-  await openMenuPath(page, ['Turbine control', 'Power']);
-  await preview.getButton(/^Active power limit, \d/).click();
-  await submitDraft(page, value);
-  await preview.getButton('Confirm').click();
-  await page.getByRole('tab', { name: 'Trends' }).click();
-}
 
 test.beforeEach(async ({ page, preview }) => {
   await preview.openApp();

@@ -12,8 +12,8 @@ const DIGIT_WIDTH = 0.6 * FONT_SIZE.caption;
 const LABEL_HEIGHT = 17;
 const LEGEND_ROW_HEIGHT = 22;
 const SIDE_LEGEND_WIDTH = 216;
-const MIN_PLOT_HEIGHT = 2 * LABEL_HEIGHT;
-const MIN_SCROLLED_PLOT_HEIGHT = 3 * LABEL_HEIGHT;
+const MIN_PLOT_HEIGHT = 30;
+const MIN_SCROLLED_PLOT_HEIGHT = 44;
 const PREFERRED_SUBPLOT_HEIGHT = 120;
 
 /** The area that the subplots share, without the time axis. */
