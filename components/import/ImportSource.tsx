@@ -65,7 +65,7 @@ export function ImportSource({ text, onChangeText, onParsed }: ImportSourceProps
       <ScreenScrollView>
         <TextField
           label="Spreadsheet cells"
-          placeholder="Copy the cells in your spreadsheet, then touch and hold here to paste."
+          placeholder="Touch and hold to paste cells"
           multiline
           value={text}
           errorMessage={error?.source === 'text' ? error.message : undefined}

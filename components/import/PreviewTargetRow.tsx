@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/hooks/useSettings';
 import { isHostAllowed } from '@/utils/hosts/hostPolicy';
@@ -14,25 +13,25 @@ const PASSWORD_MASK = '••••••••';
 export function PreviewTargetRow({ target }: { target: NewTarget }): ReactElement {
   const { confirmedHosts, shouldSavePasswords } = useSettings();
   return (
-    <View accessible>
-      <ListRow
-        title={target.label}
-        subtitle={`${formatAddress(target)} · ${ROUTE_LABELS[target.route]}`}
-        trailing={
-          <View style={styles.credentials}>
-            <Text size="caption" color="textMuted" numberOfLines={1}>
-              {target.login}
+    <View accessible style={styles.row}>
+      <Text weight="medium">{target.label}</Text>
+      <View style={styles.details}>
+        <Text size="caption" color="textMuted" style={styles.address}>
+          {`${formatAddress(target)} · ${ROUTE_LABELS[target.route]}`}
+        </Text>
+        <View style={styles.details}>
+          <Text size="caption" color="textMuted">
+            {target.login}
+          </Text>
+          {shouldSavePasswords && target.password !== '' && (
+            <Text aria-label="Password set" size="caption" color="textMuted">
+              {PASSWORD_MASK}
             </Text>
-            {shouldSavePasswords && target.password !== '' && (
-              <Text aria-label="Password set" size="caption" color="textMuted" numberOfLines={1}>
-                {PASSWORD_MASK}
-              </Text>
-            )}
-          </View>
-        }
-      />
+          )}
+        </View>
+      </View>
       {!isHostAllowed(target.host, confirmedHosts) && (
-        <Text size="caption" color="warning" style={styles.note}>
+        <Text size="caption" color="warning">
           Not a private address. Uptower asks before it sends anything there.
         </Text>
       )}
@@ -41,6 +40,7 @@ export function PreviewTargetRow({ target }: { target: NewTarget }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  credentials: { maxWidth: '35%', alignItems: 'flex-end' },
-  note: { marginTop: -SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  details: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: SPACING.sm },
+  address: { flexGrow: 1 },
 });

@@ -18,7 +18,7 @@ const REACHABILITY_LABELS: Record<Reachability, string> = {
   unconfirmedHost: 'Not confirmed',
 };
 
-/** At font scale 1. Below this window width the reachability moves under the address. */
+/** At font scale 1. Below this window width the reachability moves under the label. */
 const MIN_INLINE_WIDTH = 340;
 
 type TargetRowProps = { target: Target; reachability: Reachability; onPress: () => void };
@@ -33,7 +33,7 @@ export function TargetRow({ target, reachability, onPress }: TargetRowProps): Re
     <ListRow
       aria-label={`${target.label}, ${reachabilityLabel}, ${addressText}`}
       title={target.label}
-      subtitle={isInline ? addressText : `${addressText}\n${reachabilityLabel}`}
+      subtitle={isInline ? addressText : `${reachabilityLabel}\n${addressText}`}
       leading={<ReachabilityDot reachability={reachability} />}
       trailing={
         <View style={styles.trailing}>
