@@ -7,11 +7,10 @@ import { PasswordField } from '@/components/ui/PasswordField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { ROUTE_LABELS, routeSchema } from '@/utils/profiles/profile';
+import { ROUTE_OPTIONS } from '@/utils/profiles/profile';
 import type { ImportDefaults, MissingFields } from '@/utils/transfer/importDefaults';
 
 const TEXT_FIELD_NAMES = ['profileName', 'login', 'password'] as const;
-const ROUTE_OPTIONS = routeSchema.options.map((value) => ({ value, label: ROUTE_LABELS[value] }));
 
 type ImportDefaultsFieldsProps = {
   form: UseFormReturn<ImportDefaults>;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/hooks/useSettings';
 import { isHostAllowed } from '@/utils/hosts/hostPolicy';
-import { formatAddress, ROUTE_LABELS, type NewTarget } from '@/utils/profiles/profile';
+import { formatAddressAndRoute, type NewTarget } from '@/utils/profiles/profile';
 import { SPACING } from '@/utils/theme/tokens';
 
 /** Fixed, so that it does not reveal the length of a password. */
@@ -17,7 +17,7 @@ export function PreviewTargetRow({ target }: { target: NewTarget }): ReactElemen
       <Text weight="medium">{target.label}</Text>
       <View style={styles.details}>
         <Text size="caption" color="textMuted" style={styles.address}>
-          {`${formatAddress(target)} · ${ROUTE_LABELS[target.route]}`}
+          {formatAddressAndRoute(target)}
         </Text>
         <View style={styles.details}>
           <Text size="caption" color="textMuted">

@@ -6,7 +6,7 @@ import { ReachabilityDot } from '@/components/targets/ReachabilityDot';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { formatAddress, ROUTE_LABELS, type Target } from '@/utils/profiles/profile';
+import { formatAddressAndRoute, type Target } from '@/utils/profiles/profile';
 import type { Reachability } from '@/utils/reachability/reachability';
 import { SPACING } from '@/utils/theme/tokens';
 
@@ -27,7 +27,7 @@ export function TargetRow({ target, reachability, onPress }: TargetRowProps): Re
   const { width, fontScale } = useWindowDimensions();
   const isInline = width / fontScale >= MIN_INLINE_WIDTH;
   const reachabilityLabel = REACHABILITY_LABELS[reachability];
-  const addressText = `${formatAddress(target)} · ${ROUTE_LABELS[target.route]}`;
+  const addressText = formatAddressAndRoute(target);
 
   return (
     <ListRow
