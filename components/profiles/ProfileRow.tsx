@@ -1,60 +1,108 @@
+import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { SwipeableRow, type SwipeAction } from '@/components/profiles/SwipeableRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useProfileActions } from '@/hooks/useProfileActions';
 import type { Profile } from '@/utils/profiles/profile';
-import { formatLastConnected, formatTargetMatches } from '@/utils/profiles/profileList';
+import { formatLastConnected } from '@/utils/profiles/profileList';
 import { formatCount } from '@/utils/text/formatCount';
-import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
+import { SPACING, TONE_COLORS, TOUCH_SIZE } from '@/utils/theme/tokens';
 
 type ProfileRowProps = {
   profile: Profile;
-  query: string;
+  targetMatchText: string | null;
   nowMs: number;
-  onPress: () => void;
-  onOpenMenu: () => void;
+  isSwiped: boolean;
+  setSwipedProfileId: Dispatch<SetStateAction<string | null>>;
+  onOpenMenu: (profile: Profile) => void;
+  onDelete: (profile: Profile) => void;
 };
 
-export function ProfileRow({
+/** Memoised, so that a keystroke in the search field renders only the rows that change. */
+export const ProfileRow = memo(function ProfileRow({
   profile,
-  query,
+  targetMatchText,
   nowMs,
-  onPress,
+  isSwiped,
+  setSwipedProfileId,
   onOpenMenu,
+  onDelete,
 }: ProfileRowProps): ReactElement {
+  const { openProfile, editProfile, duplicateProfile } = useProfileActions();
   const targetCountText = formatCount(profile.targets.length, 'target');
   const lastConnectedText = formatLastConnected(profile.lastConnectedAt, nowMs);
-  const matchText = formatTargetMatches(profile, query);
+
+  const swipeActions: SwipeAction[] = [
+    { label: 'Edit', icon: Pencil, ...TONE_COLORS.accent, onPress: () => editProfile(profile) },
+    {
+      label: 'Duplicate',
+      icon: Copy,
+      ...TONE_COLORS.neutral,
+      onPress: () => duplicateProfile(profile),
+    },
+    {
+      label: 'Delete',
+      icon: Trash,
+      foreground: 'onAccent',
+      background: 'danger',
+      onPress: () => onDelete(profile),
+    },
+  ];
+
+  function openTargetPicker(): void {
+    // The touch that swiped a row open can end as a press on it.
+    if (isSwiped) return;
+    Keyboard.dismiss();
+    setSwipedProfileId(null);
+    openProfile(profile);
+  }
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setSwipedProfileId(null);
+    onOpenMenu(profile);
+  }
 
   return (
-    <View style={styles.row}>
-      <Touchable onPress={() => onPress()} style={styles.summary}>
-        <Logo />
-        <View style={styles.text}>
-          <Text weight="semibold">{profile.name}</Text>
-          <Text size="caption" color="textMuted">
-            {`${targetCountText} · ${lastConnectedText}`}
-          </Text>
-          {matchText !== null && (
-            <Text size="caption" weight="medium" color="accent" numberOfLines={2}>
-              {matchText}
+    <SwipeableRow
+      actions={swipeActions}
+      rowId={profile.id}
+      isOpen={isSwiped}
+      setOpenRowId={setSwipedProfileId}
+    >
+      <View style={styles.row}>
+        <Touchable onPress={openTargetPicker} style={styles.summary}>
+          <Logo />
+          <View style={styles.text}>
+            <Text weight="semibold">{profile.name}</Text>
+            <Text size="caption" color="textMuted">
+              {`${targetCountText} · ${lastConnectedText}`}
             </Text>
-          )}
-        </View>
-      </Touchable>
-      <IconButton
-        icon={EllipsisVertical}
-        label={`Actions for ${profile.name}`}
-        color="textMuted"
-        onPress={onOpenMenu}
-      />
-    </View>
+            {targetMatchText !== null && (
+              <Text size="caption" weight="medium" color="accent" numberOfLines={2}>
+                {targetMatchText}
+              </Text>
+            )}
+          </View>
+        </Touchable>
+        <IconButton
+          icon={EllipsisVertical}
+          label={`Actions for ${profile.name}`}
+          color="textMuted"
+          onPress={openMenu}
+        />
+      </View>
+    </SwipeableRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

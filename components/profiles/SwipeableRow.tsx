@@ -32,8 +32,9 @@ export type SwipeAction = {
 type SwipeableRowProps = {
   actions: SwipeAction[];
   rowId: string;
-  /** Shared by the rows of a list, so that at most one is open. Only a swipe opens a row. */
-  openRowId: string | null;
+  /** A change to false closes the row. Only a swipe opens it. */
+  isOpen: boolean;
+  /** Shared by the rows of a list, so that at most one is open. */
   setOpenRowId: Dispatch<SetStateAction<string | null>>;
   children: ReactNode;
 };
@@ -41,13 +42,12 @@ type SwipeableRowProps = {
 export function SwipeableRow({
   actions,
   rowId,
-  openRowId,
+  isOpen,
   setOpenRowId,
   children,
 }: SwipeableRowProps): ReactElement {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const isOpen = rowId === openRowId;
 
   // Swipeable rebuilds its gestures whenever one of these callbacks changes.
   const markOpen = useCallback(() => setOpenRowId(rowId), [rowId, setOpenRowId]);
