@@ -22,12 +22,13 @@ export function AddressFields({ index }: { index: number }): ReactElement {
   }
 
   function changeHost(text: string): void {
+    const isSchemeNew = text.includes('://') && !hostProps.value.includes('://');
     hostProps.onChangeText(text);
-    // Other text may be incomplete: the port in "10.20.0.7:80" could go on as 8080.
-    if (text.includes('://') && text.trimEnd().endsWith('/')) showCanonicalAddress();
+    // Only a paste adds a scheme and a host at once. Typed text may be incomplete until the blur.
+    if (isSchemeNew) showCanonicalAddress();
   }
 
-  function finishHost(): void {
+  function validateHost(): void {
     showCanonicalAddress();
     hostProps.onBlur();
   }
@@ -42,7 +43,7 @@ export function AddressFields({ index }: { index: number }): ReactElement {
           keyboardType={HOST_KEYBOARD_TYPE}
           {...hostProps}
           onChangeText={changeHost}
-          onBlur={finishHost}
+          onBlur={validateHost}
         />
       }
       secondField={

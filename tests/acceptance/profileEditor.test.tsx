@@ -51,21 +51,27 @@ test('acceptance check 2: Host validation', async () => {
 });
 
 describe('the host field', () => {
-  test('splits a pasted URL into host and port', async () => {
-    await renderEditor(context);
+  test.each(['http://10.20.0.7:8080/', 'http://10.20.0.7:8080'])(
+    'splits a pasted %s into host and port',
+    async (text) => {
+      await renderEditor(context);
 
-    await enterText('Host', 'http://10.20.0.7:8080/');
+      await enterText('Host', text);
 
-    expect(getFieldTexts('Host', 'Port')).toEqual(['10.20.0.7', '8080']);
-  });
+      expect(getFieldTexts('Host', 'Port')).toEqual(['10.20.0.7', '8080']);
+    },
+  );
 
-  test('leaves a port that is still being typed in place', async () => {
-    await renderEditor(context);
+  test.each(['10.20.0.7:8080', 'http://wtg07/status'])(
+    'leaves %s unchanged while it is typed',
+    async (text) => {
+      await renderApp(context, '/profiles/new');
 
-    await enterText('Host', '10.20.0.7:8');
+      for (const character of text) await enterText('Host', getFieldTexts('Host')[0] + character);
 
-    expect(getFieldTexts('Host', 'Port')).toEqual(['10.20.0.7:8', '80']);
-  });
+      expect(getFieldTexts('Host', 'Port')).toEqual([text, '80']);
+    },
+  );
 
   test('shows the canonical address on blur', async () => {
     await renderEditor(context);
