@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { TrendCursor } from '@/hooks/useTrendCursor';
 import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
 import { formatClockTime } from '@/utils/trends/timeAxis';
@@ -36,18 +37,25 @@ export function ChartStatus({ cursor, pausedAtMs }: ChartStatusProps): ReactElem
   const { title, detail } = getStatusText(cursor.timeMs, pausedAtMs);
   const isPaused = pausedAtMs !== null;
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const [width, setWidth] = useState(Infinity);
   const hasRoomForStepButtons = width >= MIN_TEXT_WIDTH * fontScale + CURSOR_BUTTONS_WIDTH;
 
   return (
     <View style={styles.row} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View accessible style={styles.text}>
-        <Text weight="semibold" color={isPaused ? 'warning' : 'text'}>
+        <Text
+          size={hasLargeText ? 'caption' : 'body'}
+          weight="semibold"
+          color={isPaused ? 'warning' : 'text'}
+        >
           {title}
         </Text>
-        <Text size="caption" color={isPaused ? 'warning' : 'textMuted'} numberOfLines={1}>
-          {detail}
-        </Text>
+        {!hasLargeText && (
+          <Text size="caption" color={isPaused ? 'warning' : 'textMuted'} numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
       </View>
       {cursor.timeMs !== null && hasRoomForStepButtons && (
         <>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 // Below the 10 points at which a scroll view on iOS claims a drag.
@@ -8,6 +8,7 @@ const DRAG_THRESHOLD = 8;
 type CursorSurfaceProps = {
   /** Receives the distance of the touch from the left edge. */
   onMove: (x: number) => void;
+  style: ViewStyle;
   children: ReactNode;
 };
 
@@ -15,7 +16,7 @@ type CursorSurfaceProps = {
  * A tap or a horizontal drag moves the cursor; a vertical drag is left to the enclosing scroll view.
  * victory-native's own press state is not used, because it resets whenever `data` changes.
  */
-export function CursorSurface({ onMove, children }: CursorSurfaceProps): ReactElement {
+export function CursorSurface({ onMove, style, children }: CursorSurfaceProps): ReactElement {
   const moveCursor = ({ x }: { x: number }) => onMove(x);
 
   // onMove sets React state, so the callbacks must run on the JavaScript thread, not as worklets.
@@ -32,7 +33,7 @@ export function CursorSurface({ onMove, children }: CursorSurfaceProps): ReactEl
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View>{children}</View>
+      <View style={style}>{children}</View>
     </GestureDetector>
   );
 }

@@ -8,6 +8,7 @@ import { MarkerCaption } from '@/components/trends/MarkerCaption';
 import { TimeAxisLabels } from '@/components/trends/TimeAxisLabels';
 import { TrendSubplot } from '@/components/trends/TrendSubplot';
 import { Card } from '@/components/ui/Card';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useSession } from '@/hooks/useSession';
 import { useTheme } from '@/hooks/useTheme';
@@ -29,6 +30,7 @@ type TrendChartProps = {
 export function TrendChart({ controls }: TrendChartProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const pausedAtMs = useStore(
     useSession().trendStore,
     ({ pausedSnapshot }) => pausedSnapshot?.endTimeMs ?? null,
@@ -46,8 +48,13 @@ export function TrendChart({ controls }: TrendChartProps): ReactElement {
   const cursor = useTrendCursor(frame);
 
   function moveCursor(x: number): void {
-    cursor.moveToFraction((x - layout.plotLeft) / layout.plotWidth);
+    cursor.moveToFraction((x - HORIZONTAL_PADDING - layout.plotLeft) / layout.plotWidth);
   }
+
+  // With large text, the caption can take most of the height, so it scrolls with the subplots.
+  const caption = (
+    <MarkerCaption markers={frame.markers} timeMs={cursor.timeMs ?? frame.timeRange.endMs} />
+  );
 
   return (
     <Card style={styles.card}>
@@ -57,15 +64,15 @@ export function TrendChart({ controls }: TrendChartProps): ReactElement {
         <ChartStatus cursor={cursor} pausedAtMs={pausedAtMs} />
         {controls}
       </View>
-      <MarkerCaption markers={frame.markers} timeMs={cursor.timeMs ?? frame.timeRange.endMs} />
+      {!hasLargeText && caption}
       <ScrollView
         testID="trend-viewport"
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-        contentContainerStyle={styles.subplots}
         alwaysBounceVertical={false}
         persistentScrollbar
       >
-        <CursorSurface onMove={moveCursor}>
+        {hasLargeText && caption}
+        <CursorSurface onMove={moveCursor} style={styles.subplots}>
           {layout.plotWidth > 0 &&
             frame.subplots.map((subplot) => (
               <TrendSubplot

@@ -1,3 +1,4 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -8,6 +9,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useSession } from '@/hooks/useSession';
 import { useTrendExport } from '@/hooks/useTrendExport';
 import { useTrendedVariableIds } from '@/hooks/useTrendSelection';
@@ -17,11 +19,29 @@ const WINDOW_OPTIONS = WINDOW_OPTIONS_MINUTES.map((value) => ({ value, label: `$
 const SECONDARY_COLORS = { color: 'accent', backgroundColor: 'accentSurface' } as const;
 const PRIMARY_COLORS = { color: 'onAccent', backgroundColor: 'accent' } as const;
 
+/** With large text, three segments do not fit in a line, so one button cycles through the windows. */
 export function WindowSelector(): ReactElement {
   const { trendStore } = useSession();
   const windowMinutes = useStore(trendStore, (state) => state.windowMinutes);
+  const hasLargeText = useHasLargeText();
+
+  if (hasLargeText) {
+    const nextMinutes =
+      WINDOW_OPTIONS_MINUTES.find((minutes) => minutes > windowMinutes) ??
+      WINDOW_OPTIONS_MINUTES[0];
+    return (
+      <Button
+        label={`${windowMinutes} min`}
+        aria-label={`Time window, ${windowMinutes} min`}
+        icon={ChevronsUpDown}
+        variant="neutral"
+        isCompact
+        onPress={() => trendStore.setWindow(nextMinutes)}
+      />
+    );
+  }
   return (
-    <SegmentedControl
+    <SegmentedControl<number>
       label="Time window"
       options={WINDOW_OPTIONS}
       value={windowMinutes}

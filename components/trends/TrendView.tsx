@@ -8,6 +8,7 @@ import {
   VariablesButton,
   WindowSelector,
 } from '@/components/trends/TrendControls';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { SPACING } from '@/utils/theme/tokens';
 
 // Sizes at a font scale of 1.
@@ -23,11 +24,13 @@ type TrendViewProps = { onChooseVariables: () => void };
  */
 export function TrendView({ onChooseVariables }: TrendViewProps): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
 
   if (width > height) {
+    const selectorWidth = hasLargeText ? 'auto' : WINDOW_SELECTOR_WIDTH * fontScale;
     const controls = (
       <View style={styles.landscapeControls}>
-        <View style={[styles.shrinking, { width: WINDOW_SELECTOR_WIDTH * fontScale }]}>
+        <View style={[styles.shrinking, { width: selectorWidth }]}>
           <WindowSelector />
         </View>
         <PauseButton />
@@ -42,7 +45,7 @@ export function TrendView({ onChooseVariables }: TrendViewProps): ReactElement {
     );
   }
 
-  if (height < MIN_HEIGHT_FOR_BOTTOM_ROW) {
+  if (height < MIN_HEIGHT_FOR_BOTTOM_ROW * fontScale) {
     return (
       <View style={styles.compactView}>
         <View style={styles.compactRow}>

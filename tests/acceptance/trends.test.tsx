@@ -14,6 +14,7 @@ import {
   getSkiaNodes,
   layOutChart,
   renderTrends,
+  setWindowDimensions,
   toggleVariable,
 } from '@/tests/support/trendScreen';
 
@@ -30,6 +31,8 @@ async function renderWindChange() {
   }
   return context;
 }
+
+beforeEach(() => setWindowDimensions());
 
 describe.each([0, 300])('acceptance check 11: Trend sampling, with %i ms of latency', (delayMs) => {
   test('draws about 60 points after 60 s in the 1-minute window', async () => {
@@ -206,6 +209,15 @@ describe('legend and cursor', () => {
     expect(screen.getByLabelText('Wind speed, 12.0 m/s')).toBeOnTheScreen();
   });
 
+  test('keeps the cursor when the phone is rotated', async () => {
+    await renderWindChange();
+    await dragCursor(FIRST_HALF_X);
+
+    await setWindowDimensions({ width: 844, height: 390 });
+
+    expect(screen.getByLabelText(/^Wind speed, 7.0 m\/s, at /)).toBeOnTheScreen();
+  });
+
   test('rebuilds no line when the cursor moves', async () => {
     await renderWindChange();
     const [path] = getLinePaths();
@@ -251,6 +263,15 @@ describe('while paused', () => {
 
     expect(getLineWidth()).toBeCloseTo(oneMinuteWidth / 5, 1);
   });
+});
+
+test('cycles through the time windows with one button at a font scale of 2', async () => {
+  await setWindowDimensions({ fontScale: 2 });
+  await renderTrends(['Wind speed']);
+
+  for (const minutes of [1, 5, 15]) await pressButton(`Time window, ${minutes} min`);
+
+  expect(screen.getByLabelText('Time window, 1 min')).toBeOnTheScreen();
 });
 
 test('shares the recorded samples as CSV', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -9,6 +10,11 @@ import {
   renderConnectedApp,
 } from '@/tests/support/renderApp';
 import { createTestServices } from '@/tests/support/testServices';
+
+export async function setWindowDimensions(overrides = {}) {
+  const window = { width: 390, height: 844, scale: 2, fontScale: 1, ...overrides };
+  await act(async () => Dimensions.set({ window }));
+}
 
 export async function layOutChart() {
   const layout = { x: 0, y: 0, width: 358, height: 480 };

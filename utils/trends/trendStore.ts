@@ -13,7 +13,7 @@ import type { VariableDefinition } from '@/utils/variables/variable';
 
 export const MAX_SERIES_COUNT = 8;
 export const MAX_MARKER_COUNT = 200;
-export const WINDOW_OPTIONS_MINUTES = [1, 5, 15];
+export const WINDOW_OPTIONS_MINUTES = [1, 5, 15] as const;
 
 // A smaller change can be a delay between the readings of the two clocks.
 const MIN_CLOCK_CHANGE_MS = 200;
