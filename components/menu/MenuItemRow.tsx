@@ -15,7 +15,7 @@ import type { MenuItem } from '@/utils/menu/menu';
 import { getMenuPath } from '@/utils/menu/searchMenu';
 import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
 import { describeReading } from '@/utils/variables/describeReading';
-import { isReadOnly } from '@/utils/writes/writePermission';
+import { getReadOnlyReason } from '@/utils/writes/writePermission';
 import { RESTRICTION_TEXTS } from '@/utils/writes/writeText';
 
 /** A value that leaves the name less width than this moves to its own line. */
@@ -36,21 +36,22 @@ export const MenuItemRow = memo(function MenuItemRow({
   const { showToast } = useToast();
   const { fontScale } = useWindowDimensions();
   const reading = useVariableReading(definition.id);
-  const isLocked = useSessionStatus((status) => isReadOnly(definition, status));
+  const readOnlyReason = useSessionStatus((status) => getReadOnlyReason(definition, status));
+  const isReadOnly = readOnlyReason !== null;
   const path = shouldShowPath ? getMenuPath(item) : '';
-  const labelParts = [name, describeReading(reading, definition), isLocked && 'read-only', path];
+  const labelParts = [name, describeReading(reading, definition), isReadOnly && 'read-only', path];
 
-  function explainLock(): void {
-    const restriction = definition.isWritable ? 'readOnlyAccess' : 'readOnlyItem';
-    showToast({ tone: 'accent', ...RESTRICTION_TEXTS[restriction] });
+  function openItem(): void {
+    if (readOnlyReason) showToast({ tone: 'accent', ...RESTRICTION_TEXTS[readOnlyReason] });
+    else onEdit(item);
   }
 
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={labelParts.filter(Boolean).join(', ')}
-        accessibilityHint={isLocked ? undefined : 'Changes the value'}
-        onPress={isLocked ? explainLock : () => onEdit(item)}
+        accessibilityHint={isReadOnly ? undefined : 'Changes the value'}
+        onPress={openItem}
         style={styles.item}
       >
         <View style={styles.content}>
@@ -64,11 +65,11 @@ export const MenuItemRow = memo(function MenuItemRow({
           </View>
           <ReadingText reading={reading} definition={definition} />
         </View>
-        <View testID={isLocked ? 'lock-icon' : 'edit-icon'}>
+        <View testID={isReadOnly ? 'lock-icon' : 'edit-icon'}>
           <Icon
-            icon={isLocked ? Lock : Pencil}
+            icon={isReadOnly ? Lock : Pencil}
             size={18}
-            color={isLocked ? 'textMuted' : 'accent'}
+            color={isReadOnly ? 'textMuted' : 'accent'}
           />
         </View>
       </Touchable>

@@ -6,7 +6,7 @@ import { useSessionStatus } from '@/hooks/useSession';
 import type { ConfirmationStep } from '@/hooks/useWriteFlow';
 import { SPACING } from '@/utils/theme/tokens';
 
-/** On a lower window, stacked buttons would push the values to confirm out of view. */
+/** On a lower window, a confirmation with stacked buttons would need scrolling. */
 const MIN_STACKED_WINDOW_HEIGHT = 600;
 
 type ConfirmationButtonsProps = {

@@ -53,7 +53,6 @@ export function EditValueSheet({
 
   function cancelDiscard(): void {
     setIsConfirmingDiscard(false);
-    // The second tap of a double tap on "Keep editing" would otherwise land on Confirm.
     returnToDraft();
   }
 

@@ -2,7 +2,7 @@ import type { Menu, MenuItem } from '@/utils/menu/menu';
 import type { SessionStatus } from '@/utils/session/connection';
 import type { VariableValue } from '@/utils/variables/variable';
 import { isRefused, type WriteRequest } from '@/utils/writes/writeLogStore';
-import { isReadOnly } from '@/utils/writes/writePermission';
+import { getReadOnlyReason } from '@/utils/writes/writePermission';
 
 export type Restore = { item: MenuItem; value: VariableValue };
 
@@ -17,6 +17,6 @@ export function findRestore(
   if (entry.rawOldValue === null || isRefused(entry)) return null;
 
   const item = menu.itemsByVariableId.get(entry.variableId);
-  if (!item || isReadOnly(item.definition, status)) return null;
+  if (!item || getReadOnlyReason(item.definition, status) !== null) return null;
   return { item, value: entry.rawOldValue };
 }

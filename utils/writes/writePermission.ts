@@ -1,21 +1,24 @@
 import type { SessionStatus } from '@/utils/session/connection';
 import type { VariableDefinition } from '@/utils/variables/variable';
 
-export type WriteRestriction = 'readOnlyItem' | 'readOnlyAccess' | 'notConnected';
+type ReadOnlyReason = 'readOnlyItem' | 'readOnlyAccess';
+export type WriteRestriction = ReadOnlyReason | 'notConnected';
+
+/** A lost connection is temporary, so it disables Write without making the item read-only. */
+export function getReadOnlyReason(
+  definition: VariableDefinition,
+  { accessLevel }: SessionStatus,
+): ReadOnlyReason | null {
+  if (!definition.isWritable) return 'readOnlyItem';
+  return accessLevel === 'readwrite' ? null : 'readOnlyAccess';
+}
 
 /** The first condition that forbids a write, or null. Screens and the writer share this rule. */
 export function getWriteRestriction(
   definition: VariableDefinition,
-  { state, accessLevel }: SessionStatus,
+  status: SessionStatus,
 ): WriteRestriction | null {
-  if (!definition.isWritable) return 'readOnlyItem';
-  if (accessLevel !== 'readwrite') return 'readOnlyAccess';
-  if (state !== 'connected') return 'notConnected';
-  return null;
-}
-
-/** A lost connection is temporary, so it disables Write without making the item read-only. */
-export function isReadOnly(definition: VariableDefinition, status: SessionStatus): boolean {
-  const restriction = getWriteRestriction(definition, status);
-  return restriction === 'readOnlyItem' || restriction === 'readOnlyAccess';
+  const readOnlyReason = getReadOnlyReason(definition, status);
+  if (readOnlyReason) return readOnlyReason;
+  return status.state === 'connected' ? null : 'notConnected';
 }
