@@ -53,6 +53,8 @@ describe('createTargetCopy', () => {
     ['WTG 09', 'WTG 10'],
     ['T99', 'T100'],
     ['Row 2 WTG 007 (nacelle)', 'Row 2 WTG 008 (nacelle)'],
+    ['WTG 07 (V90)', 'WTG 08 (V90)'],
+    ['Turbine (7)', 'Turbine (8)'],
     ['Service port', 'Service port copy'],
     [`${'x'.repeat(39)}9`, `${'x'.repeat(35)} copy`],
     ['', ''],

@@ -4,8 +4,11 @@ import { DEFAULT_PORT, MAX_NAME_LENGTH } from '@/utils/profiles/profile';
 import type { TargetFormValues } from '@/utils/profiles/profileForm';
 import { getPortText } from '@/utils/profiles/targetText';
 
-/** At most 9 digits, so that the incremented number is exact. */
-const LAST_NUMBER = /\d{1,9}(?=\D*$)/;
+/**
+ * The last number, or the last before a closing note in parentheses: 07 in "WTG 07 (V90)".
+ * At most 9 digits, so that the incremented number is exact.
+ */
+const TURBINE_NUMBER = /\d{1,9}(?=\D*(\(.*\))?$)/;
 const IP_ADDRESS = /^[\d.]+$/;
 
 export function createBlankTarget(previousTarget?: TargetFormValues): TargetFormValues {
@@ -22,15 +25,15 @@ export function createBlankTarget(previousTarget?: TargetFormValues): TargetForm
 }
 
 /** Keeps leading zeros. Returns null if `text` has no number. */
-function incrementLastNumber(text: string, offset: number): string | null {
-  if (!LAST_NUMBER.test(text)) return null;
-  return text.replace(LAST_NUMBER, (digits) =>
+function incrementTurbineNumber(text: string, offset: number): string | null {
+  if (!TURBINE_NUMBER.test(text)) return null;
+  return text.replace(TURBINE_NUMBER, (digits) =>
     String(Number(digits) + offset).padStart(digits.length, '0'),
   );
 }
 
 function incrementLabel(label: string, offset: number): string | null {
-  const nextLabel = incrementLastNumber(label.trim(), offset);
+  const nextLabel = incrementTurbineNumber(label.trim(), offset);
   return nextLabel !== null && nextLabel.length <= MAX_NAME_LENGTH ? nextLabel : null;
 }
 
@@ -44,14 +47,14 @@ function incrementHost(hostText: string, offset: number): string | null {
   if (host === null) return null;
 
   if (IP_ADDRESS.test(host)) {
-    const address = getCanonicalHost(incrementLastNumber(host, offset));
+    const address = getCanonicalHost(incrementTurbineNumber(host, offset));
     const isBroadcastAddress = address?.endsWith('.255');
     return isBroadcastAddress ? null : address;
   }
 
   // A number in the domain identifies the park, so only the first part is incremented.
   const [firstPart = '', ...domainParts] = host.split('.');
-  const nextFirstPart = incrementLastNumber(firstPart, offset);
+  const nextFirstPart = incrementTurbineNumber(firstPart, offset);
   return nextFirstPart === null ? null : [nextFirstPart, ...domainParts].join('.');
 }
 
