@@ -61,3 +61,14 @@ export function useProfileField(
     },
   };
 }
+
+/** A renamed or removed label can have been the cause of another target's duplicate label error. */
+export function useRevalidateLabels(): () => void {
+  const { getFieldState, getValues, trigger } = useProfileForm();
+  return () => {
+    for (const index of getValues('targets').keys()) {
+      const labelPath = `targets.${index}.label` as const;
+      if (getFieldState(labelPath).invalid) void trigger(labelPath);
+    }
+  };
+}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { useProfileForm, useRevalidateLabels } from '@/hooks/useProfileForm';
 import type { Credentials } from '@/utils/controller/controllerClient';
 import { createBlankTarget, createTargetCopy } from '@/utils/profiles/targetDefaults';
 
@@ -22,6 +22,7 @@ type ProfileTargets = {
 export function useProfileTargets(): ProfileTargets {
   const { control, getValues, setValue, clearErrors } = useProfileForm();
   const { fields, append, swap, remove } = useFieldArray({ control, name: 'targets' });
+  const revalidateLabels = useRevalidateLabels();
   const [expandedIndex, setExpandedIndex] = useState(fields.length === 1 ? 0 : null);
 
   return {
@@ -42,6 +43,7 @@ export function useProfileTargets(): ProfileTargets {
     },
     removeTarget(index) {
       remove(index);
+      revalidateLabels();
       if (expandedIndex === null || expandedIndex < index) return;
       setExpandedIndex(expandedIndex === index ? null : expandedIndex - 1);
     },

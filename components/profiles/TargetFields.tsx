@@ -6,7 +6,7 @@ import { ConnectionTest, TestConnectionButton } from '@/components/profiles/Conn
 import { CredentialFields } from '@/components/profiles/CredentialFields';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
-import { useProfileField, useProfileForm } from '@/hooks/useProfileForm';
+import { useProfileField, useProfileForm, useRevalidateLabels } from '@/hooks/useProfileForm';
 import { useSettings } from '@/hooks/useSettings';
 import { ROUTE_OPTIONS } from '@/utils/profiles/profile';
 import { parseConnectionFields, type TargetFormValues } from '@/utils/profiles/profileForm';
@@ -15,20 +15,17 @@ import { SPACING } from '@/utils/theme/tokens';
 type TargetFieldsProps = { index: number; target: TargetFormValues };
 
 export function TargetFields({ index, target }: TargetFieldsProps): ReactElement {
-  const { getFieldState, getValues, setError, setValue, trigger } = useProfileForm();
+  const { setError, setValue, trigger } = useProfileForm();
+  const revalidateLabels = useRevalidateLabels();
   const { shouldSavePasswords } = useSettings();
   const path = `targets.${index}` as const;
   const labelProps = useProfileField(`${path}.label`, `${path}.host`);
   const connectionFields = parseConnectionFields(target);
   const isPasswordMissing = shouldSavePasswords && target.password === '';
 
-  function finishLabel(): void {
+  function validateLabel(): void {
     labelProps.onBlur();
-    // This label may have been the cause of a duplicate error on another target.
-    for (const otherIndex of getValues('targets').keys()) {
-      const labelPath = `targets.${otherIndex}.label` as const;
-      if (getFieldState(labelPath).invalid) void trigger(labelPath);
-    }
+    revalidateLabels();
   }
 
   async function showConnectionFieldErrors(): Promise<void> {
@@ -47,7 +44,7 @@ export function TargetFields({ index, target }: TargetFieldsProps): ReactElement
         placeholder="Name of the turbine"
         autoCapitalize="sentences"
         {...labelProps}
-        onBlur={finishLabel}
+        onBlur={validateLabel}
       />
       <AddressFields index={index} />
       <CredentialFields index={index} passwordStatus={target.passwordStatus} />

@@ -96,19 +96,32 @@ test('one action sets the login and password of all targets', async () => {
   expect(await saveAndReadTargets()).toEqual(expectedTargets);
 });
 
-test('renaming the first of two equal labels clears the error of the second', async () => {
-  const labelError = 'Another target in this profile has this label.';
-  await renderEditor(context, PARK_A);
-  await pressButton('WTG 02');
-  await enterText('Label', 'wtg 01');
-  await blurField('Label');
-  await pressButton('WTG 01');
-  expect(screen.getByText(labelError)).toBeVisible();
+describe('the error of the second of two equal labels', () => {
+  const LABEL_ERROR = 'Another target in this profile has this label.';
 
-  await enterText('Label', 'WTG 09');
-  await blurField('Label');
+  beforeEach(async () => {
+    await renderEditor(context, PARK_A);
+    await pressButton('WTG 02');
+    await enterText('Label', 'wtg 01');
+    await blurField('Label');
+    await screen.findByText(LABEL_ERROR);
+  });
 
-  expect(screen.queryByText(labelError)).toBeNull();
+  test('is cleared by renaming the first', async () => {
+    await pressButton('WTG 01');
+
+    await enterText('Label', 'WTG 09');
+    await blurField('Label');
+
+    expect(screen.queryByText(LABEL_ERROR)).toBeNull();
+  });
+
+  test('is cleared by removing the first', async () => {
+    await chooseAction('WTG 01', 'Remove');
+    await pressButton('Remove');
+
+    expect(screen.queryByText(LABEL_ERROR)).toBeNull();
+  });
 });
 
 describe('a keystroke', () => {
