@@ -1,4 +1,9 @@
-import { useController, useFormContext, type UseFormReturn } from 'react-hook-form';
+import {
+  useController,
+  useFormContext,
+  type FieldErrors,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import { ProfileInputsContext } from '@/contexts/ProfileInputsContext';
@@ -23,6 +28,17 @@ type ProfileFieldProps = Pick<
   onChangeText: (text: string) => void;
   onBlur: () => void;
 };
+
+export function findTargetError(
+  errors: FieldErrors<ProfileFormValues>,
+  targetIndex: number,
+): { fieldName: TargetFieldName; message: string } | null {
+  for (const fieldName of TARGET_FIELD_NAMES) {
+    const message = errors.targets?.[targetIndex]?.[fieldName]?.message;
+    if (message) return { fieldName, message };
+  }
+  return null;
+}
 
 export function useProfileForm(): UseFormReturn<ProfileFormValues, unknown, ProfileUpdate> {
   return useFormContext();

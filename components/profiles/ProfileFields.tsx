@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
 import { CredentialsSheet } from '@/components/profiles/CredentialsSheet';
 import { ProfileNameField } from '@/components/profiles/ProfileNameField';
@@ -13,7 +13,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { ProfileInputsContext } from '@/contexts/ProfileInputsContext';
-import { TARGET_FIELD_NAMES, useProfileForm, type TargetFieldName } from '@/hooks/useProfileForm';
+import { findTargetError, useProfileForm, type TargetFieldName } from '@/hooks/useProfileForm';
 import { useProfileScroll } from '@/hooks/useProfileScroll';
 import { useProfileTargets } from '@/hooks/useProfileTargets';
 import { MAX_TARGET_COUNT } from '@/utils/profiles/profile';
@@ -45,15 +45,19 @@ export function ProfileFields({ ref }: { ref: Ref<ProfileFieldsHandle> }): React
   }
 
   function showFirstError(errors: FieldErrors<ProfileFormValues>): void {
-    if (errors.name) {
+    if (errors.name?.message) {
       scrollViewRef.current?.scrollTo({ y: 0, animated: false });
       setFocus('name');
+      AccessibilityInfo.announceForAccessibility(errors.name.message);
       return;
     }
-    const targetIndex = targetKeys.findIndex((_key, index) => errors.targets?.[index]);
-    const targetErrors = errors.targets?.[targetIndex];
-    const fieldName = TARGET_FIELD_NAMES.find((name) => targetErrors?.[name]);
-    showTarget(targetIndex, fieldName);
+    for (const targetIndex of targetKeys.keys()) {
+      const error = findTargetError(errors, targetIndex);
+      if (!error) continue;
+      showTarget(targetIndex, error.fieldName);
+      AccessibilityInfo.announceForAccessibility(error.message);
+      return;
+    }
   }
 
   useImperativeHandle(ref, () => ({ showFirstError }));

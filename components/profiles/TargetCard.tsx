@@ -11,7 +11,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { TARGET_FIELD_NAMES, useProfileForm } from '@/hooks/useProfileForm';
+import { findTargetError, TARGET_FIELD_NAMES, useProfileForm } from '@/hooks/useProfileForm';
 import { formatTargetSummary, formatTargetTitle } from '@/utils/profiles/targetText';
 import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
 
@@ -36,10 +36,7 @@ export function TargetCard({ index, isExpanded, onToggle, menu }: TargetCardProp
     control,
     name: TARGET_FIELD_NAMES.map((name) => `targets.${index}.${name}` as const),
   });
-  const targetErrors = errors.targets?.[index];
-  const errorMessage = TARGET_FIELD_NAMES.map((name) => targetErrors?.[name]?.message).find(
-    Boolean,
-  );
+  const error = findTargetError(errors, index);
 
   return (
     <Card>
@@ -49,8 +46,8 @@ export function TargetCard({ index, isExpanded, onToggle, menu }: TargetCardProp
             <Text weight="semibold" numberOfLines={isExpanded ? 1 : 3}>
               {formatTargetTitle(target.label, index)}
             </Text>
-            {errorMessage && !isExpanded ? (
-              <FieldError message={errorMessage} />
+            {error && !isExpanded ? (
+              <FieldError message={error.message} />
             ) : (
               <Text size="caption" color="textMuted" numberOfLines={isExpanded ? 1 : 3}>
                 {formatTargetSummary(target)}

@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { TEST_LOGINS } from '@/dev/testLogins';
 import {
@@ -125,6 +126,15 @@ describe('Save', () => {
     await pressButton('Save');
 
     expect(getFieldTexts('Label')).toEqual(['WTG 02']);
+  });
+
+  test('announces the first error to a screen reader', async () => {
+    await renderEditor(context);
+    await enterFields({ Host: '300.1.1.1', Login: '' });
+
+    await pressButton('Save');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(HOST_ERROR);
   });
 
   test.each([
