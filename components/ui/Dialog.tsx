@@ -35,7 +35,7 @@ export function Dialog({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <ModalFrame justifyContent="center" onClose={onCancel}>
+    <ModalFrame title={title} justifyContent="center" onClose={onCancel}>
       <View
         style={[
           styles.dialog,

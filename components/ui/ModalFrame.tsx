@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,8 @@ const WINDOW_ANIMATION = Platform.OS === 'android' ? 'fade' : 'none';
 const CONTENT_ANIMATION = Platform.OS === 'ios' ? FadeInDown.duration(160) : undefined;
 
 type ModalFrameProps = {
+  /** A change of `title` marks a new step of the same modal. */
+  title: string;
   justifyContent: 'center' | 'flex-end';
   /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
@@ -26,7 +28,12 @@ type ModalFrameProps = {
  * Open while mounted, once each earlier modal has closed. Modals never stack, because iOS leaves
  * the lower one frozen on screen if both unmount together: use steps within one modal instead.
  */
-export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProps): ReactElement {
+export function ModalFrame({
+  title,
+  justifyContent,
+  onClose,
+  children,
+}: ModalFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isPresented = useModalPresentation();
@@ -35,6 +42,10 @@ export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProp
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+
+  useEffect(() => {
+    if (isPresented) AccessibilityInfo.announceForAccessibility(title);
+  }, [isPresented, title]);
 
   return (
     <Modal
@@ -67,7 +78,7 @@ export function ModalFrame({ justifyContent, onClose, children }: ModalFrameProp
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastList edge="top" />
-      <DoubleTapGuard />
+      <DoubleTapGuard key={title} />
     </Modal>
   );
 }

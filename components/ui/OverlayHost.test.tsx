@@ -1,5 +1,5 @@
 import { act, render, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
@@ -52,4 +52,21 @@ test('renders a toast only inside the open modal', () => {
   expect(within(screen.UNSAFE_getByType(Modal)).getByText('Failure')).toBe(
     screen.getByText('Failure'),
   );
+});
+
+test('announces the next step of a sheet', () => {
+  renderInHost(<Sheet title="Draft" />);
+
+  screen.rerender(<Sheet title="Confirmation" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Confirmation');
+});
+
+test('the next step of a sheet starts in a new scroll view, at the top', () => {
+  renderInHost(<Sheet title="Draft" />);
+  const draftScrollView = screen.UNSAFE_getByType('RCTScrollView');
+
+  screen.rerender(<Sheet title="Confirmation" />);
+
+  expect(draftScrollView).not.toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ export function Sheet({
   );
 
   return (
-    <ModalFrame justifyContent="flex-end" onClose={closeSheet}>
+    <ModalFrame title={title} justifyContent="flex-end" onClose={closeSheet}>
       <View
         style={[
           styles.sheet,
@@ -72,7 +72,7 @@ export function Sheet({
             {children}
           </View>
         ) : (
-          <ModalScrollView contentStyle={styles.content}>
+          <ModalScrollView key={title} contentStyle={styles.content}>
             {header}
             {children}
           </ModalScrollView>
