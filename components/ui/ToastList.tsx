@@ -30,12 +30,14 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
       <Banner
         {...toast}
         trailing={
-          <IconButton
-            icon={X}
-            label="Dismiss"
-            color={foreground}
-            onPress={() => dismissToast(toast)}
-          />
+          <View style={styles.dismissButton}>
+            <IconButton
+              icon={X}
+              label="Dismiss"
+              color={foreground}
+              onPress={() => dismissToast(toast)}
+            />
+          </View>
         }
       />
     </View>
@@ -73,4 +75,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card + 1,
     boxShadow: '0 4px 16px #00000033',
   },
+  dismissButton: { marginHorizontal: -SPACING.sm },
 });
