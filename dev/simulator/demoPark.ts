@@ -1,6 +1,6 @@
 import type { ScenarioName } from '@/dev/simulator/model/scenarios';
 
-export type DemoTurbine = {
+type DemoTurbine = {
   label: string;
   port: number;
   scenario: ScenarioName;

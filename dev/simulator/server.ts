@@ -5,7 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 
 import type { Simulator } from '@/dev/simulator/simulator';
 
-export type SimulatorServer = { port: number; close: () => Promise<void> };
+type SimulatorServer = { port: number; close: () => Promise<void> };
 
 /** Port 0 selects a free port. Rejects if the address cannot be bound. */
 export async function serveSimulator(
