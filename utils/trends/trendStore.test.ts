@@ -223,6 +223,15 @@ describe('pause', () => {
     expect(takeSnapshot(store).series[0].points).toHaveLength(10);
   });
 
+  test('ends when the last series is removed', () => {
+    const { store } = createTestStore();
+    store.pauseChart();
+
+    store.removeSeries('a');
+
+    expect(store.getState().pausedSnapshot).toBeNull();
+  });
+
   test('applies a change of selection to the paused snapshot', () => {
     const { store } = createTestStore([...'ab']);
     store.pauseChart();

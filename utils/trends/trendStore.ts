@@ -98,6 +98,8 @@ export function createTrendStore(
       unsubscribeById.get(variableId)?.();
       unsubscribeById.delete(variableId);
       updateSelection((series) => series.filter(({ definition }) => definition.id !== variableId));
+      // The empty tab has no Resume button, so the next series would start paused and blank.
+      if (unsubscribeById.size === 0) setState({ pausedSnapshot: null });
     },
     addMarker(marker) {
       synchronizeClock();
