@@ -1,5 +1,5 @@
 import { createTestFrame, createTestSeries } from '@/tests/support/trendFixtures';
-import { createChartLayout } from '@/utils/trends/chartLayout';
+import { createChartLayout, getVisibleTicks } from '@/utils/trends/chartLayout';
 
 const PORTRAIT = { width: 334, height: 480, fontScale: 1, hasSideLegend: false };
 const LANDSCAPE = { width: 720, height: 230, fontScale: 1, hasSideLegend: true };
@@ -38,4 +38,11 @@ test.each([1, 2])('leaves room for a 6-digit axis label at font scale %i', (font
   const layout = createChartLayout(createSubplots('a', [123_456]), { ...PORTRAIT, fontScale });
 
   expect(layout.plotLeft).toBeGreaterThan(6 * 7.8 * fontScale);
+});
+
+test('labels both states of a boolean in a plot of the minimum height', () => {
+  const { subplots } = createTestFrame([createTestSeries([true], { type: 'bool' })]);
+  const layout = createChartLayout(subplots, { ...PORTRAIT, height: 0 });
+
+  expect(getVisibleTicks(layout, subplots[0]).map(({ label }) => label)).toEqual(['Off', 'On']);
 });

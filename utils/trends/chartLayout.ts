@@ -3,6 +3,7 @@ import type { Subplot } from '@/utils/trends/trendFrame';
 import { selectTicks, type AxisTick } from '@/utils/trends/valueAxis';
 
 const MIN_VISIBLE_SUBPLOT_COUNT = 4;
+const MIN_TICK_COUNT = 2;
 const MIN_AXIS_LABEL_LENGTH = 4;
 const MAX_AXIS_WIDTH_FRACTION = 0.35;
 const MAX_SIDE_LEGEND_WIDTH_FRACTION = 0.4;
@@ -80,20 +81,17 @@ export function createChartLayout(subplots: Subplot[], viewport: ChartViewport):
   };
 }
 
-/** The axis is inset by half a label at both ends, so that its outer labels fit in the plot. */
+/** Maps a fraction of the value axis to its distance from the top of the plot. */
 export function createYScale(layout: ChartLayout, subplot: Subplot): (fraction: number) => number {
-  const axisHeight = layout.getPlotHeight(subplot) - layout.labelHeight;
-  const axisBottom = axisHeight + layout.labelHeight / 2;
-  return (fraction) => axisBottom - fraction * axisHeight;
+  // A number is centred on its grid line, so the outer ones need half a label beyond the axis.
+  const inset = subplot.axis.isDiscrete ? 0 : layout.labelHeight / 2;
+  const axisHeight = layout.getPlotHeight(subplot) - 2 * inset;
+  return (fraction) => inset + (1 - fraction) * axisHeight;
 }
 
 /** The ticks that get a grid line and a label. */
 export function getVisibleTicks(layout: ChartLayout, subplot: Subplot): AxisTick[] {
-  const { labelHeight } = layout;
-  const plotHeight = layout.getPlotHeight(subplot);
-  // A word sits above its grid line, so the inset below the lowest line holds no label.
-  const maxCount = subplot.axis.isDiscrete
-    ? (plotHeight - labelHeight / 2) / labelHeight
-    : plotHeight / (labelHeight + SPACING.xs);
-  return selectTicks(subplot.axis, Math.floor(maxCount));
+  const spacing = layout.labelHeight + (subplot.axis.isDiscrete ? 0 : SPACING.xs);
+  const fittingCount = Math.floor(layout.getPlotHeight(subplot) / spacing);
+  return selectTicks(subplot.axis, Math.max(MIN_TICK_COUNT, fittingCount));
 }

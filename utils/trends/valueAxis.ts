@@ -7,6 +7,8 @@ const STEP_FACTORS = [1, 2, 3, 4, 5, 10, 20, 30, 40, 50];
 const COMPASS_STEP_DEGREES = 90;
 // A smaller step relative to the values would be lost to floating-point rounding.
 const MIN_RELATIVE_STEP = 1e-9;
+// Each level of a discrete axis is near the bottom of its band, because its label is above it.
+const LEVEL_OFFSET = 0.15;
 
 export type AxisTick = {
   /** Position along the axis, from 0 to 1. */
@@ -44,7 +46,7 @@ export function selectTicks(axis: ValueAxis, maxCount: number): AxisTick[] {
 function createDiscreteAxis(definition: VariableDefinition, values: number[]): ValueAxis {
   const isBoolean = definition.type === 'bool';
   const levels = isBoolean ? [0, 1] : [...new Set(values)].sort((first, second) => first - second);
-  const getFraction = (value: number) => (levels.indexOf(value) + 0.25) / levels.length;
+  const getFraction = (value: number) => (levels.indexOf(value) + LEVEL_OFFSET) / levels.length;
   const ticks = levels.map((level) => ({
     fraction: getFraction(level),
     label: formatValue(level, definition),
