@@ -20,8 +20,7 @@ type ChartStatusProps = { cursor: TrendCursor; pausedAtMs: number | null };
 
 function getStatusText(cursorTimeMs: number | null, pausedAtMs: number | null) {
   if (cursorTimeMs !== null) {
-    const detail = pausedAtMs === null ? 'Recorded values' : 'Paused';
-    return { title: formatClockTime(cursorTimeMs), detail };
+    return { title: formatClockTime(cursorTimeMs), detail: 'Recorded values' };
   }
   if (pausedAtMs !== null) {
     return {
