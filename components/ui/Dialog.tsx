@@ -17,6 +17,7 @@ type DialogProps = {
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
+  /** Also ignores Cancel, the scrim and Android's back button. */
   isBusy?: boolean;
   children?: ReactNode;
 };
@@ -34,8 +35,13 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+
+  function closeDialog(): void {
+    if (!isBusy) onCancel();
+  }
+
   return (
-    <ModalFrame title={title} justifyContent="center" onClose={onCancel}>
+    <ModalFrame title={title} justifyContent="center" onClose={closeDialog}>
       <View
         style={[
           styles.dialog,
@@ -55,7 +61,7 @@ export function Dialog({
               isBusy={isBusy}
               onPress={onConfirm}
             />
-            <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
+            <Button label={cancelLabel} variant="neutral" isDisabled={isBusy} onPress={onCancel} />
           </View>
         </ModalScrollView>
       </View>

@@ -1,7 +1,8 @@
-import { act, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { Dialog } from '@/components/ui/Dialog';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { Sheet } from '@/components/ui/Sheet';
 import { ToastContext } from '@/contexts/ToastContext';
@@ -69,4 +70,16 @@ test('the next step of a sheet starts in a new scroll view, at the top', () => {
   screen.rerender(<Sheet title="Confirmation" />);
 
   expect(draftScrollView).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['Cancel', () => fireEvent.press(screen.getByLabelText('Cancel'))],
+  ["Android's back button", () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')],
+])('a busy dialog ignores %s', (_name, cancelDialog) => {
+  const onCancel = jest.fn();
+  renderInHost(<Dialog title="Erase?" confirmLabel="Erase" isBusy onCancel={onCancel} />);
+
+  cancelDialog();
+
+  expect(onCancel).not.toHaveBeenCalled();
 });
