@@ -13,7 +13,7 @@ export function NoProfilesState(): ReactElement {
       <ProfilesHeader />
       <EmptyState
         title="No connection profiles yet"
-        message="A profile holds the addresses and logins of a park’s turbines. Add one, or import a whole park at once."
+        message="A profile holds the addresses and logins of a park’s turbines."
       >
         <Button
           label="Import from a spreadsheet"

@@ -12,7 +12,7 @@ export function ProfileNameField({ isFirstTargetExpanded }: ProfileNameFieldProp
   return (
     <TextField
       label="Profile name"
-      placeholder="Name of the park or site"
+      placeholder="Name of the park"
       autoCapitalize="words"
       {...nameProps}
     />

@@ -64,6 +64,11 @@ test('no profiles', async ({ page, preview }) => {
   await preview.getButton('Save').click();
   await captureScreen(page, 'profiles-editor-errors');
 
+  await fillField(page, 'Host', '127.168.100.200');
+  await fillField(page, 'Port', '80800');
+  await preview.getButton('Save').click();
+  await captureScreen(page, 'profiles-editor-port-error');
+
   await preview.getButton('Go back').click();
   await captureScreen(page, 'profiles-editor-discard');
 });
