@@ -16,12 +16,14 @@ import type { VariableDefinition } from '@/utils/variables/variable';
 
 /** `maxLength` is the number of characters that fit at the largest font size. */
 const REGULAR_METRICS = { minWidth: 120, maxLength: 9 };
-const PHASE_METRICS = { minWidth: 84, maxLength: 4 };
+const NARROW_METRICS = { minWidth: 84, maxLength: 4 };
+const AGE_TAB_HEIGHT = 18;
+const AGE_TAB_OVERHANG = 5;
 
 type PanelTileProps = {
   definition: VariableDefinition;
-  /** Set in a row of three, where a tile has no room for both its name and an age. */
-  phaseName?: string;
+  /** True in a row of three, where a tile has no room for an age beside its name. */
+  isNarrow: boolean;
 };
 
 function getValueSize(length: number, maxLength: number): TextProps['size'] {
@@ -31,7 +33,7 @@ function getValueSize(length: number, maxLength: number): TextProps['size'] {
 
 export const PanelTile = memo(function PanelTile({
   definition,
-  phaseName,
+  isNarrow,
 }: PanelTileProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -39,23 +41,25 @@ export const PanelTile = memo(function PanelTile({
   const trendColor = useTrendColor(definition.id);
   const addTrend = useAddTrend();
 
-  const { minWidth, maxLength } = phaseName ? PHASE_METRICS : REGULAR_METRICS;
+  const { minWidth, maxLength } = isNarrow ? NARROW_METRICS : REGULAR_METRICS;
   const valueText = formatValue(reading.value, definition);
   const label = `${definition.name}, ${describeReading(reading, definition)}`;
   const backgroundColor = reading.isStale ? colors.surfaceMuted : colors.surface;
+  const paddingTop = AGE_TAB_HEIGHT * fontScale - AGE_TAB_OVERHANG;
+  const age = reading.ageSeconds !== null && <StaleAge ageSeconds={reading.ageSeconds} />;
 
   return (
     <Touchable
       aria-label={trendColor === null ? label : `${label}, trended`}
       accessibilityHint="Adds this value to Trends"
       onPress={() => addTrend(definition)}
-      style={[styles.tile, { backgroundColor, flexBasis: minWidth * fontScale }]}
+      style={[styles.tile, { backgroundColor, paddingTop, flexBasis: minWidth * fontScale }]}
     >
       <View style={styles.row}>
         <Text size="caption" color="textMuted" style={styles.name}>
-          {reading.isStale && phaseName ? phaseName : definition.name}
+          {definition.name}
         </Text>
-        {reading.ageSeconds !== null && <StaleAge ageSeconds={reading.ageSeconds} />}
+        {!isNarrow && age}
       </View>
       <View style={[styles.row, styles.valueRow]}>
         <ValueText
@@ -66,6 +70,7 @@ export const PanelTile = memo(function PanelTile({
         />
         {trendColor !== null && <ChartLine size={16} color={trendColor} />}
       </View>
+      {isNarrow && age && <View style={[styles.ageTab, { backgroundColor }]}>{age}</View>}
     </Touchable>
   );
 });
@@ -74,7 +79,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingTop: SPACING.md,
     paddingLeft: SPACING.md,
     padding: SPACING.sm,
     borderRadius: RADIUS.card,
@@ -82,4 +86,14 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   valueRow: { flexWrap: 'wrap', alignContent: 'center', minHeight: 32 },
   name: { flexShrink: 1 },
+  // On the top edge the age takes no room, so no tile moves when values turn stale between polls.
+  ageTab: {
+    position: 'absolute',
+    top: -AGE_TAB_OVERHANG,
+    right: 0,
+    paddingTop: 2,
+    paddingHorizontal: SPACING.sm,
+    borderTopLeftRadius: RADIUS.field,
+    borderTopRightRadius: RADIUS.field,
+  },
 });

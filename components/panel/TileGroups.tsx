@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PanelTile } from '@/components/panel/PanelTile';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useMenu } from '@/hooks/useMenu';
-import { addMenuOptions, PHASE_NAMES, type PanelGroup } from '@/utils/panel/panelLayout';
+import { addMenuOptions, type PanelGroup } from '@/utils/panel/panelLayout';
 import { SPACING } from '@/utils/theme/tokens';
 
 export function TileGroups({ groups }: { groups: PanelGroup[] }): ReactElement {
@@ -21,9 +21,7 @@ export function TileGroups({ groups }: { groups: PanelGroup[] }): ReactElement {
                 <PanelTile
                   key={definition.id}
                   definition={addMenuOptions(definition, menu)}
-                  phaseName={
-                    row.length === PHASE_NAMES.length ? PHASE_NAMES[columnIndex] : undefined
-                  }
+                  isNarrow={row.length > 2}
                 />
               ))}
             </View>

@@ -7,7 +7,7 @@ import {
   pressElement,
   renderConnectedApp,
 } from '@/tests/support/renderApp';
-import { createTestServices } from '@/tests/support/testServices';
+import { createTestServices, TEST_ADDRESS } from '@/tests/support/testServices';
 import { PANEL_DEFINITIONS, ROTOR_SPEED, WIND_SPEED } from '@/utils/panel/panelLayout';
 import { LIGHT_THEME } from '@/utils/theme/tokens';
 
@@ -58,6 +58,12 @@ describe('staleness', () => {
       expect(screen.getAllByLabelText(/ old$/)).toHaveLength(1);
     },
   );
+
+  test('a stale phase tile keeps its full name', async () => {
+    await renderPanel({ faults: { staleQualityVariableIds: ['WCNV.GriA1'] } });
+
+    expect(within(getTile('Current L1')).getByText('Current L1')).toBeOnTheScreen();
+  });
 
   test('each tile and the alarm banner are stale before the app returns from the background', async () => {
     const { dependencies } = await renderPanel({ scenario: 'stopped' });

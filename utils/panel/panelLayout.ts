@@ -7,8 +7,6 @@ export type PanelGroup = {
   rows: VariableDefinition[][];
 };
 
-export const PHASE_NAMES = ['L1', 'L2', 'L3'];
-
 /** `step` sets the fraction digits, so that the panel works before the menu arrives. */
 function defineVariable(
   id: string,
@@ -21,8 +19,8 @@ function defineVariable(
 }
 
 function definePhases(idPrefix: string, name: string, unit: string): VariableDefinition[] {
-  return PHASE_NAMES.map((phaseName, index) =>
-    defineVariable(`${idPrefix}${index + 1}`, `${name} ${phaseName}`, unit, 1),
+  return [1, 2, 3].map((phase) =>
+    defineVariable(`${idPrefix}${phase}`, `${name} L${phase}`, unit, 1),
   );
 }
 
