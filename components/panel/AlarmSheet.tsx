@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,9 @@ import { formatActivationTime } from '@/utils/alarms/formatActivationTime';
 import type { Alarm } from '@/utils/controller/controllerClient';
 import { RADIUS, SPACING } from '@/utils/theme/tokens';
 import { formatAge } from '@/utils/variables/formatAge';
+
+/** A longer list fills the screen and is virtualised. */
+const MAX_SHORT_LIST_LENGTH = 10;
 
 function AlarmRow({ alarm, isStale }: { alarm: Alarm; isStale: boolean }): ReactElement {
   const { colors } = useTheme();
@@ -38,18 +42,36 @@ function AlarmRow({ alarm, isStale }: { alarm: Alarm; isStale: boolean }): React
   );
 }
 
+function RowSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
 type AlarmSheetProps = AlarmState & { onClose: () => void };
 
 export function AlarmSheet({ alarms, ageSeconds, onClose }: AlarmSheetProps): ReactElement {
+  const isStale = ageSeconds !== null;
+  const isLongList = alarms.length > MAX_SHORT_LIST_LENGTH;
+
+  // Rows are keyed by index, because a controller can raise one code for several components.
   return (
-    <Sheet title="Active alarms" subtitle="In controller time" onClose={onClose}>
-      {ageSeconds !== null && (
+    <Sheet
+      title="Active alarms"
+      subtitle="In controller time"
+      isFullHeight={isLongList}
+      onClose={onClose}
+    >
+      {isStale && (
         <Banner tone="neutral" icon={Clock} title={`This list is ${formatAge(ageSeconds)} old`} />
       )}
-      {/* A code is not unique: a controller can raise it for several components. */}
-      {alarms.map((alarm, index) => (
-        <AlarmRow key={index} alarm={alarm} isStale={ageSeconds !== null} />
-      ))}
+      {isLongList ? (
+        <FlashList
+          data={alarms}
+          renderItem={({ item }) => <AlarmRow alarm={item} isStale={isStale} />}
+          ItemSeparatorComponent={RowSeparator}
+        />
+      ) : (
+        alarms.map((alarm, index) => <AlarmRow key={index} alarm={alarm} isStale={isStale} />)
+      )}
     </Sheet>
   );
 }
@@ -58,4 +80,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
   icon: { padding: SPACING.md, borderRadius: RADIUS.card },
   text: { flex: 1 },
+  separator: { height: SPACING.md },
 });

@@ -155,4 +155,18 @@ describe('panel', () => {
     expect(screen.getByText('Oil heater always on')).toBeOnTheScreen();
     expect(screen.getAllByText(/^Since \d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/)).toHaveLength(2);
   });
+
+  test('a list of 500 alarms renders fewer than 50 rows', async () => {
+    const { network, simulator } = await renderPanel({ scenario: 'stopped' });
+    const activatedAt = '2027-01-07T14:02:00Z';
+    const alarms = Array(500).fill({ code: '1', message: 'Fault', severity: 'stop', activatedAt });
+    network.addServer(TEST_ADDRESS, (request) =>
+      request.url.endsWith('/alarms') ? Response.json({ alarms }) : simulator.fetch(request),
+    );
+    await advanceTime(5000);
+
+    await pressButton('Stop alarm: Fault, and 499 more');
+
+    expect(screen.getAllByText('Stop · Code 1').length).toBeLessThan(50);
+  });
 });
