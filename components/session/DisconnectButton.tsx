@@ -1,26 +1,35 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSession } from '@/hooks/useSession';
+import { useTheme } from '@/hooks/useTheme';
+import { RADIUS, SPACING } from '@/utils/theme/tokens';
 
 /** Also handles Android's back button, which asks first because it is easily pressed by mistake. */
 export function DisconnectButton({ onDisconnect }: { onDisconnect: () => void }): ReactElement {
+  const { colors } = useTheme();
   const { target } = useSession().connection;
   const [isConfirming, setIsConfirming] = useState(false);
   useBackButton(true, () => setIsConfirming(true));
 
   return (
     <>
-      <Button
-        label="Disconnect"
-        variant="secondary"
-        icon={Unplug}
-        isCompact
+      <Touchable
+        aria-label="Disconnect"
         onPress={onDisconnect}
-      />
+        style={[styles.button, { backgroundColor: colors.accentSurface }]}
+      >
+        <Icon icon={Unplug} color="accent" />
+        <Text size="caption" weight="semibold" color="accent">
+          Disconnect
+        </Text>
+      </Touchable>
       {isConfirming && (
         <Dialog
           title={`Disconnect from ${target.label}?`}
@@ -36,3 +45,13 @@ export function DisconnectButton({ onDisconnect }: { onDisconnect: () => void })
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+});

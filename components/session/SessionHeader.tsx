@@ -10,29 +10,33 @@ import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/useSession';
 import { SPACING } from '@/utils/theme/tokens';
 
-const MIN_TITLE_WIDTH = 88;
+/** In a narrower window the longest badges do not fit beside the buttons. */
+const SINGLE_ROW_MIN_WIDTH = 384;
 const MAX_SHORT_LABEL_LENGTH = 12;
+/** With less than `minWidth` left for the title, the buttons wrap below it. */
+const SHORT_TITLE = { size: 'title', minWidth: 72 } as const;
+const LONG_TITLE = { size: 'body', minWidth: 140 } as const;
 
 type SessionHeaderProps = { isCompact: boolean; onDisconnect: () => void };
 
 export function SessionHeader({ isCompact, onDisconnect }: SessionHeaderProps): ReactElement {
   const router = useRouter();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { label } = useSession().connection.target;
+  const { size, minWidth } = label.length > MAX_SHORT_LABEL_LENGTH ? LONG_TITLE : SHORT_TITLE;
+  const flexBasis = minWidth * fontScale;
+  const isSingleRow = isCompact || width >= SINGLE_ROW_MIN_WIDTH * fontScale;
 
   return (
     <View style={[styles.header, isCompact && styles.compactHeader]}>
       <View style={styles.row}>
-        {/* Labels often differ only in their last characters, so the title is never truncated. */}
-        <Text
-          role="heading"
-          size={label.length > MAX_SHORT_LABEL_LENGTH ? 'body' : 'title'}
-          weight="semibold"
-          style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
-        >
-          {label}
-        </Text>
-        {isCompact && <SessionBadges />}
+        <View style={[styles.identity, isCompact && styles.compactIdentity, { flexBasis }]}>
+          {/* Labels often differ only in their last characters, so the title is never truncated. */}
+          <Text role="heading" size={size} weight="semibold">
+            {label}
+          </Text>
+          {isSingleRow && <SessionBadges />}
+        </View>
         <View style={styles.buttons}>
           <IconButton
             icon={ScrollText}
@@ -43,7 +47,7 @@ export function SessionHeader({ isCompact, onDisconnect }: SessionHeaderProps): 
           <DisconnectButton onDisconnect={onDisconnect} />
         </View>
       </View>
-      {!isCompact && <SessionBadges />}
+      {!isSingleRow && <SessionBadges />}
     </View>
   );
 }
@@ -51,7 +55,8 @@ export function SessionHeader({ isCompact, onDisconnect }: SessionHeaderProps): 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, gap: SPACING.xs },
   compactHeader: { paddingVertical: SPACING.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
-  title: { flexGrow: 1, flexShrink: 1 },
-  buttons: { flexDirection: 'row', gap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  identity: { flexGrow: 1, flexShrink: 1, rowGap: SPACING.xs, columnGap: SPACING.md },
+  compactIdentity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  buttons: { flexDirection: 'row' },
 });
