@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { useSessionStatus } from '@/hooks/useSession';
+import { useSession, useSessionStatus } from '@/hooks/useSession';
 import type { SessionState } from '@/utils/session/sessionStatus';
 import { SPACING, type Tone } from '@/utils/theme/tokens';
 
@@ -18,11 +18,22 @@ const STATE_BADGES: Record<SessionState, { label: string; tone: Tone }> = {
 };
 
 export function SessionBadges(): ReactElement {
+  const { statusStore } = useSession().connection;
   const state = useSessionStatus((status) => status.state);
   const accessLevel = useSessionStatus((status) => status.accessLevel);
 
+  // VoiceOver ignores aria-live.
+  useEffect(
+    () =>
+      statusStore.subscribe((status, previousStatus) => {
+        if (status.state === previousStatus.state) return;
+        AccessibilityInfo.announceForAccessibility(STATE_BADGES[status.state].label);
+      }),
+    [statusStore],
+  );
+
   return (
-    <View accessible aria-live="polite" style={styles.badges}>
+    <View accessible style={styles.badges}>
       <Badge {...STATE_BADGES[state]} />
       {accessLevel === 'readwrite' ? (
         <Badge label="Read-write" tone="neutral" icon={Pencil} />

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { TEST_LOGINS } from '@/dev/testLogins';
 import {
@@ -46,6 +47,15 @@ describe('connection', () => {
     await advanceTime(30_000);
     expect(screen.getByText('Offline')).toBeOnTheScreen();
     expect(screen.getByLabelText('Reconnect')).toBeOnTheScreen();
+  });
+
+  test('a screen reader announces a change of the connection state', async () => {
+    const { simulator } = await renderTurbineHome();
+
+    simulator.setFaults({ dropRatio: 1 });
+    await advanceTime(10_100);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Reconnecting');
   });
 
   test('Reconnect keeps the tab, the menu level and the trends', async () => {
