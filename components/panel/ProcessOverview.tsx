@@ -8,13 +8,18 @@ import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/utils/theme/tokens';
 
 const MAX_GRAPHIC_SIZE = 112;
-const GRAPHIC_SIZE_RATIO = 0.24;
+const GRAPHIC_WIDTH_RATIO = 0.24;
+const GRAPHIC_HEIGHT_RATIO = 0.2;
 /** Above this font scale the figures no longer fit between the two graphics. */
 const MAX_INLINE_FONT_SCALE = 1.2;
 
 export function ProcessOverview(): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
-  const graphicSize = Math.min(MAX_GRAPHIC_SIZE, Math.min(width, height) * GRAPHIC_SIZE_RATIO);
+  const graphicSize = Math.min(
+    MAX_GRAPHIC_SIZE,
+    width * GRAPHIC_WIDTH_RATIO,
+    height * GRAPHIC_HEIGHT_RATIO,
+  );
   const hasInlineFigures = fontScale <= MAX_INLINE_FONT_SCALE;
 
   return (
