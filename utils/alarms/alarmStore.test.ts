@@ -34,6 +34,15 @@ test('refreshes when the count changes', async () => {
   expect(getAlarmState().alarms.map(({ message }) => message)).toContain('Manual stop');
 });
 
+test('repeats an unanswered request at its timeout of 3 s', async () => {
+  const { simulator, getAlarmState } = await createStoppedContext({ droppedPaths: ['/alarms'] });
+  simulator.setFaults({ droppedPaths: [] });
+
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(getAlarmState().alarms).toHaveLength(2);
+});
+
 test('clears the list when the count becomes 0', async () => {
   const { simulator, getAlarmState } = await createStoppedContext();
 

@@ -9,6 +9,7 @@ import type { ReadonlyStore } from '@/utils/stores/readonlyStore';
 import { getLiveNumber, MISSING_READING } from '@/utils/variables/variableReading';
 
 const REFRESH_INTERVAL_MS = 5000;
+const NO_RESPONSE_RETRY_INTERVAL_MS = 1000;
 // Each refresh has 1 s to answer; otherwise the banner would turn grey once in every interval.
 const STALE_LIST_THRESHOLD_MS = REFRESH_INTERVAL_MS + 1000;
 const AGE_UPDATE_INTERVAL_MS = 1000;
@@ -34,11 +35,12 @@ export function createAlarmStore(connection: ManagedConnection, clock: SessionCl
   let revision = 0;
   let list: { alarms: Alarm[]; request: AlarmRequest } | null = null;
   let lastRequest: AlarmRequest | null = null;
+  let refreshIntervalMs = REFRESH_INTERVAL_MS;
   let isRequestPending = false;
   let isSupported = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function getState(nowMs: number): AlarmState {
+  function getAlarmState(nowMs: number): AlarmState {
     if (list === null) return EMPTY_STATE;
     const ageMs = nowMs - list.request.sentAtMs;
     const isStale = list.request.revision !== revision || ageMs >= STALE_LIST_THRESHOLD_MS;
@@ -48,7 +50,7 @@ export function createAlarmStore(connection: ManagedConnection, clock: SessionCl
   function isRefreshDue(nowMs: number): boolean {
     if (isRequestPending || !connection.isPollingStore.getState()) return false;
     if (lastRequest?.revision !== revision) return true;
-    return nowMs - lastRequest.sentAtMs >= REFRESH_INTERVAL_MS;
+    return nowMs - lastRequest.sentAtMs >= refreshIntervalMs;
   }
 
   async function refreshList(request: AlarmRequest): Promise<void> {
@@ -59,6 +61,8 @@ export function createAlarmStore(connection: ManagedConnection, clock: SessionCl
     if (connection.signal.aborted) return;
     if (result.isOk) list = { alarms: sortAlarms(result.value), request };
     else if (result.errorCode === 'unsupported') isSupported = false;
+    const isUnanswered = !result.isOk && result.errorCode === 'noResponse';
+    refreshIntervalMs = isUnanswered ? NO_RESPONSE_RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS;
     updateAlarms();
   }
 
@@ -73,7 +77,7 @@ export function createAlarmStore(connection: ManagedConnection, clock: SessionCl
       const delayMs = AGE_UPDATE_INTERVAL_MS - (elapsedMs % AGE_UPDATE_INTERVAL_MS);
       timer = setTimeout(updateAlarms, Math.ceil(delayMs));
     }
-    setState(getState(nowMs), true);
+    setState(getAlarmState(nowMs), true);
   }
 
   connection.addPollListener((event) => {
