@@ -1,6 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ExampleTable } from '@/components/import/ExampleTable';
 import { UnsavedChangesGuard } from '@/components/profiles/UnsavedChangesGuard';
@@ -22,7 +23,7 @@ import {
 } from '@/utils/transfer/parseImport';
 import type { ParsedImport } from '@/utils/transfer/parseTable';
 
-type SourceError = { source: 'text' | 'file'; message: string };
+type SourceError = { title: string; message: string };
 
 type ImportSourceProps = {
   text: string;
@@ -32,16 +33,22 @@ type ImportSourceProps = {
 
 export function ImportSource({ text, onChangeText, onParsed }: ImportSourceProps): ReactElement {
   const { files } = useServices();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [error, setError] = useState<SourceError | null>(null);
   const [isPickingFile, setIsPickingFile] = useState(false);
 
-  function showResult(source: SourceError['source'], result: ImportParseResult): void {
+  function showResult(result: ImportParseResult, errorTitle: string): void {
     if (result.isValid) {
       onParsed(result.parsedImport);
       return;
     }
-    setError({ source, message: result.message });
+    setError({ title: errorTitle, message: result.message });
+    scrollViewRef.current?.scrollTo({ y: 0 });
     AccessibilityInfo.announceForAccessibility(result.message);
+  }
+
+  function previewText(): void {
+    showResult(parseImportText(text), 'These cells cannot be imported');
   }
 
   async function pickFile(): Promise<void> {
@@ -49,27 +56,20 @@ export function ImportSource({ text, onChangeText, onParsed }: ImportSourceProps
     setIsPickingFile(true);
     const result = parseImportFile(await files.pickTextFile(MAX_IMPORT_BYTE_COUNT));
     setIsPickingFile(false);
-    if (result) showResult('file', result);
-  }
-
-  function changeText(newText: string): void {
-    setError(null);
-    onChangeText(newText);
+    if (result) showResult(result, 'This file cannot be imported');
   }
 
   return (
-    <Screen
-      footer={<Button label="Preview" onPress={() => showResult('text', parseImportText(text))} />}
-    >
+    <Screen footer={<Button label="Preview" onPress={previewText} />}>
       <ScreenHeader title="Import targets" />
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef}>
+        {error && <Banner tone="danger" title={error.title} message={error.message} />}
         <TextField
           label="Spreadsheet cells"
           placeholder="Touch and hold to paste cells"
           multiline
           value={text}
-          errorMessage={error?.source === 'text' ? error.message : undefined}
-          onChangeText={changeText}
+          onChangeText={onChangeText}
         />
         <Button
           label="Choose a CSV file"
@@ -78,9 +78,6 @@ export function ImportSource({ text, onChangeText, onParsed }: ImportSourceProps
           isBusy={isPickingFile}
           onPress={pickFile}
         />
-        {error?.source === 'file' && (
-          <Banner tone="danger" title="This file cannot be imported" message={error.message} />
-        )}
         <SectionHeader title="What the list needs" />
         <Card isPadded>
           <ExampleTable />

@@ -34,3 +34,17 @@ test('a double tap on Preview imports nothing', async ({ page, preview }) => {
 
   await expect(preview.getButton('Import 1 target')).toBeEnabled();
 });
+
+test('shows why a file is refused without scrolling in landscape', async ({ page, preview }) => {
+  await page.setViewportSize({ width: 844, height: 360 });
+  await preview.openApp({ hasDemoProfile: false });
+  await preview.getButton('Import from a spreadsheet').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await preview.getButton('Choose a CSV file').click();
+
+  await (
+    await fileChooser
+  ).setFiles({ name: 'park.csv', mimeType: 'text/csv', buffer: Buffer.from(' ') });
+
+  await expect(page.getByText('The list is empty')).toBeInViewport({ ratio: 1 });
+});
