@@ -58,7 +58,7 @@ export function ClearPasswordsRow(): ReactElement {
           isDestructive
           isBusy={step === 'deleting'}
           onConfirm={deletePasswords}
-          onCancel={() => step === 'confirming' && setStep('idle')}
+          onCancel={() => setStep('idle')}
         />
       )}
     </>

@@ -46,7 +46,7 @@ export function EraseDataButton({ onErased }: { onErased: () => void }): ReactEl
           isDestructive
           isBusy={step === 'erasing'}
           onConfirm={eraseData}
-          onCancel={() => step === 'confirming' && setStep('idle')}
+          onCancel={() => setStep('idle')}
         />
       )}
     </>

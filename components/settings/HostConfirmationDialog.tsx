@@ -30,11 +30,6 @@ export function HostConfirmationDialog({
     if (isSaved) onConfirmed();
   }
 
-  function cancelConfirmation(): void {
-    // Otherwise onConfirmed, which starts a connection, could follow onCancel.
-    if (!isSaving) onCancel();
-  }
-
   return (
     <Dialog
       title="Is this address inside the park network?"
@@ -42,7 +37,7 @@ export function HostConfirmationDialog({
       confirmLabel="Yes, allow this address"
       isBusy={isSaving}
       onConfirm={saveConfirmation}
-      onCancel={cancelConfirmation}
+      onCancel={onCancel}
     >
       <Banner tone="warning" icon={Globe} title={host} message="Not a private address" />
     </Dialog>
