@@ -114,7 +114,10 @@ async function runScenario(
     for (let elapsedMs = 0; elapsedMs <= action.durationMs; elapsedMs += STEP_MS) {
       checkReadings();
       await jest.advanceTimersByTimeAsync(STEP_MS);
-      const pendingPolls = context.getPolls().filter(({ finishedAtMs }) => finishedAtMs === null);
+      // A single-variable read has a poll's path, but no panel variable.
+      const pendingPolls = context
+        .getPolls()
+        .filter(({ url, finishedAtMs }) => url.includes(WIND_SPEED.id) && finishedAtMs === null);
       maxPendingPollCount = Math.max(maxPendingPollCount, pendingPolls.length);
     }
   }
