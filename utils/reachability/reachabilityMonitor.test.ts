@@ -38,6 +38,17 @@ test('settles 16 unresponsive targets within one timeout', async () => {
   expect(getResults()).toEqual(Array(16).fill('noResponse'));
 });
 
+test('repeats at most 4 probes of one host at a time', async () => {
+  const targets = Array.from({ length: 6 }, (_, index) =>
+    createNewTarget({ label: `WTG ${index}`, port: 8000 + index }),
+  );
+  const { network } = await startMonitor(targets);
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + PROBE_INTERVAL_MS);
+
+  expect(network.requests.filter(({ finishedAtMs }) => finishedAtMs === null)).toHaveLength(4);
+});
+
 test('reports a controller without waiting for the other targets', async () => {
   const { getResults } = await startMonitor([UNRESPONSIVE_TARGET, createNewTarget()]);
 

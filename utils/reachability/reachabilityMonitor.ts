@@ -8,6 +8,13 @@ import type { ReadonlyStore } from '@/utils/stores/readonlyStore';
 
 export const PROBE_INTERVAL_MS = 10_000;
 
+/**
+ * Android's OkHttp runs 5 requests per host and queues the rest, which time out unsent behind the
+ * unresponsive ports of one gateway. Repeated rounds correct that and leave one request for a login.
+ * The first round has no limit, so that it takes one timeout.
+ */
+const MAX_REPEATED_PROBES_PER_HOST = 4;
+
 /** By target id. A target without an entry is still being checked. */
 type ReachabilityMap = ReadonlyMap<string, Reachability>;
 
@@ -45,14 +52,27 @@ export function createReachabilityMonitor(
     clearTimeout(timerId);
   }
 
-  async function probeTargets(signal: AbortSignal): Promise<void> {
-    await Promise.all(
-      getTargets().map(async ({ id, host, port }) => {
-        const result = await createClient({ host, port }).probeController(signal);
-        if (!signal.aborted) recordResult(id, result);
-      }),
+  async function probeTarget({ id, host, port }: Target, signal: AbortSignal): Promise<void> {
+    const result = await createClient({ host, port }).probeController(signal);
+    if (!signal.aborted) recordResult(id, result);
+  }
+
+  async function probeHost(host: string, batchSize: number, signal: AbortSignal): Promise<void> {
+    const pendingTargets = getTargets().filter((target) => target.host === host);
+    while (pendingTargets.length > 0 && !signal.aborted) {
+      const batch = pendingTargets.splice(0, batchSize);
+      await Promise.all(batch.map((target) => probeTarget(target, signal)));
+    }
+  }
+
+  async function probeHosts(batchSize: number, signal: AbortSignal): Promise<void> {
+    const hosts = new Set(getTargets().map(({ host }) => host));
+    await Promise.all([...hosts].map((host) => probeHost(host, batchSize, signal)));
+    if (signal.aborted) return;
+    timerId = setTimeout(
+      () => void probeHosts(MAX_REPEATED_PROBES_PER_HOST, signal),
+      PROBE_INTERVAL_MS,
     );
-    if (!signal.aborted) timerId = setTimeout(() => void probeTargets(signal), PROBE_INTERVAL_MS);
   }
 
   async function refreshResults(): Promise<void> {
@@ -60,7 +80,7 @@ export function createReachabilityMonitor(
     setState(new Map(), true);
     if (appStatusStore.getState() === 'background') return;
     abortController = new AbortController();
-    await probeTargets(abortController.signal);
+    await probeHosts(Infinity, abortController.signal);
   }
 
   function startProbing(): () => void {
