@@ -1,6 +1,6 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
@@ -11,9 +11,13 @@ import { useSession } from '@/hooks/useSession';
 import { useTheme } from '@/hooks/useTheme';
 import { RADIUS, SPACING } from '@/utils/theme/tokens';
 
+/** With large text in a narrower window, the label would leave no room for the title. */
+const LABEL_MIN_WINDOW_WIDTH = 190;
+
 /** Also handles Android's back button, which asks first because it is easily pressed by mistake. */
 export function DisconnectButton({ onDisconnect }: { onDisconnect: () => void }): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const { target } = useSession().connection;
   const [isConfirming, setIsConfirming] = useState(false);
   useBackButton(true, () => setIsConfirming(true));
@@ -26,9 +30,11 @@ export function DisconnectButton({ onDisconnect }: { onDisconnect: () => void })
         style={[styles.button, { backgroundColor: colors.accentSurface }]}
       >
         <Icon icon={Unplug} color="accent" />
-        <Text size="caption" weight="semibold" color="accent">
-          Disconnect
-        </Text>
+        {width >= LABEL_MIN_WINDOW_WIDTH * fontScale && (
+          <Text size="caption" weight="semibold" color="accent">
+            Disconnect
+          </Text>
+        )}
       </Touchable>
       {isConfirming && (
         <Dialog
