@@ -134,6 +134,12 @@ test('the first start after an iOS reinstall empties the secure store', async ()
   expect(dependencies.secureStore.entries.size).toBe(0);
 });
 
+test('a small document is too long for the AsyncStorage manifest on iOS', async () => {
+  const { keyValueStore } = await storeProfiles();
+
+  expect(keyValueStore.entries.get(PROFILES_KEY).length).toBeGreaterThan(1024);
+});
+
 test('a start rebuilds a lost password index', async () => {
   const dependencies = await storeProfiles();
   const expectedEntries = new Map(dependencies.secureStore.entries);

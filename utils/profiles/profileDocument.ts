@@ -9,6 +9,12 @@ import { createDocumentStore, type DocumentStore } from '@/utils/storage/documen
 /** AsyncStorage on Android accepts a value above 2 MB but cannot read it back. */
 const MAX_DOCUMENT_BYTE_COUNT = 1_900_000;
 
+/**
+ * AsyncStorage on iOS moves a shorter value from its own file into a manifest, and deletes the file
+ * before it writes the manifest. A crash in between would lose each profile.
+ */
+const MIN_STORED_TEXT_LENGTH = 1025;
+
 const profileDocumentSchema = z.object({ profiles: z.array(profileSchema) });
 
 export type ProfileDocument = z.infer<typeof profileDocumentSchema>;
@@ -17,7 +23,10 @@ export function createProfileDocumentStore(
   keyValueStore: StringStore,
 ): DocumentStore<ProfileDocument> {
   return createDocumentStore({
-    keyValueStore,
+    keyValueStore: {
+      ...keyValueStore,
+      setItem: (key, json) => keyValueStore.setItem(key, json.padEnd(MIN_STORED_TEXT_LENGTH)),
+    },
     key: 'uptower.profiles',
     schemaVersion: 1,
     schema: profileDocumentSchema,
