@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { POLL_INTERVAL_MS, POWER_PATH, renderMenu } from '@/tests/support/menuScreen';
 import { advanceTime, enterText, pressBackButton, pressButton } from '@/tests/support/renderApp';
@@ -27,12 +28,16 @@ describe('levels', () => {
     expect(screen.getByLabelText('Yaw system, 6 items')).toBeOnTheScreen();
   });
 
-  test('the breadcrumb opens an ancestor', async () => {
+  test.each([
+    [1, 'Turbine control'],
+    [2, 'Power'],
+  ])('at font scale %i, "…" in the breadcrumb opens %s', async (fontScale, expectedLevel) => {
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
     await renderMenu([...POWER_PATH, 'Noise reduction']);
 
-    await pressButton('Go up to Turbine control');
+    await act(async () => fireEvent.press(screen.getByText('…')));
 
-    expect(screen.getByLabelText('Search Turbine control')).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Search ${expectedLevel}`)).toBeOnTheScreen();
   });
 
   test('the back button goes up one level', async () => {

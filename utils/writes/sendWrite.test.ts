@@ -1,3 +1,4 @@
+import { createDefinition } from '@/tests/support/writeFixtures';
 import {
   completeWrite,
   countWriteRequests,
@@ -91,15 +92,14 @@ describe('the read-back', () => {
 
   test('of 0 matches a request of false', async () => {
     const context = await createWriterContext();
-    const variableId = 'WYAW.AutoEna';
-    context.simulator.setValue(variableId, 0);
+    const item = {
+      name: 'Enabled',
+      definition: createDefinition({ id: POWER_LIMIT_ID, type: 'bool' }),
+    };
+    context.simulator.setValue(POWER_LIMIT_ID, 0);
     overrideResponse(context, '/write', () => Response.json({ result: 'ok' }));
 
-    const outcome = await completeWrite(context, {
-      variableId,
-      newValue: false,
-      hasSeenChange: true,
-    });
+    const outcome = await completeWrite(context, { item, newValue: false, hasSeenChange: true });
 
     expect(outcome.entry).toMatchObject({ result: 'ok', mismatchedReadBack: null });
   });
