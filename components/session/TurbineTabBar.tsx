@@ -3,7 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Gauge from 'lucide-react-native/icons/gauge';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -33,31 +33,37 @@ export function TurbineTabBar({
     paddingBottom: insets.bottom,
   };
 
+  const tabs = TABS.map(({ routeName, label, icon }) => {
+    const isSelected = state.routes[state.index]?.name === routeName;
+    const color = isSelected ? 'accent' : 'textMuted';
+    return (
+      <Touchable
+        key={routeName}
+        role="tab"
+        aria-label={label}
+        aria-selected={isSelected}
+        onPress={() => navigation.navigate(routeName)}
+        style={[styles.tab, !isVertical && styles.horizontalTab]}
+      >
+        <View style={[styles.indicator, isSelected && { backgroundColor: colors.accentSurface }]}>
+          <Icon icon={icon} size={22} color={color} />
+        </View>
+        <Text size="caption" weight={isSelected ? 'semibold' : 'regular'} color={color}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  });
+
   return (
     <View role="tablist" style={[isVertical ? styles.vertical : styles.horizontal, barStyle]}>
-      {TABS.map(({ routeName, label, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        const color = isSelected ? 'accent' : 'textMuted';
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.tab}
-          >
-            <View
-              style={[styles.indicator, isSelected && { backgroundColor: colors.accentSurface }]}
-            >
-              <Icon icon={icon} size={22} color={color} />
-            </View>
-            <Text size="caption" weight={isSelected ? 'semibold' : 'regular'} color={color}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {isVertical ? (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.verticalContent}>
+          {tabs}
+        </ScrollView>
+      ) : (
+        tabs
+      )}
     </View>
   );
 }
@@ -69,7 +75,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.card,
     marginLeft: SPACING.sm,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
+  verticalContent: { flexGrow: 1 },
+  horizontalTab: { flexBasis: 0 },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
   indicator: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
