@@ -10,8 +10,8 @@ import { SPACING } from '@/utils/theme/tokens';
 const MAX_GRAPHIC_SIZE = 112;
 const GRAPHIC_WIDTH_RATIO = 0.24;
 const GRAPHIC_HEIGHT_RATIO = 0.2;
-/** Above this font scale the figures no longer fit between the two graphics. */
-const MAX_INLINE_FONT_SCALE = 1.2;
+/** In a narrower window, at a font scale of 1, the figures do not fit between the graphics. */
+const INLINE_FIGURES_MIN_WIDTH = 300;
 
 export function ProcessOverview(): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
@@ -20,7 +20,7 @@ export function ProcessOverview(): ReactElement {
     width * GRAPHIC_WIDTH_RATIO,
     height * GRAPHIC_HEIGHT_RATIO,
   );
-  const hasInlineFigures = fontScale <= MAX_INLINE_FONT_SCALE;
+  const hasInlineFigures = width >= INLINE_FIGURES_MIN_WIDTH * fontScale;
 
   return (
     <Card style={styles.card}>
