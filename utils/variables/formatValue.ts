@@ -6,8 +6,6 @@ const DEFAULT_FRACTION_DIGITS = 2;
 const MAX_FRACTION_DIGITS = 9;
 // A controller that stores a step as float32 reports 0.1 as 0.10000000149.
 const STEP_RELATIVE_TOLERANCE = 1e-6;
-// Covers the floating-point error that a sum of decimal values accumulates.
-const TIE_TOLERANCE = 2e-11;
 
 export function getFractionDigits({ type, step }: VariableDefinition): number {
   if (type !== 'float') return 0;
@@ -22,8 +20,7 @@ export function getFractionDigits({ type, step }: VariableDefinition): number {
 /** Rounds a decimal tie away from zero. `toFixed` alone sees 4.55 as 4.5499… and rounds it down. */
 function formatFixed(value: number, digitCount: number): string {
   const extendedText = value.toFixed(digitCount + 1);
-  const isTie =
-    extendedText.endsWith('5') && Math.abs(Number(extendedText) - value) <= TIE_TOLERANCE;
+  const isTie = extendedText.endsWith('5') && Number(extendedText) === value;
   const offset = isTie ? Math.sign(value) / 10 ** (digitCount + 1) : 0;
   return (value + offset).toFixed(digitCount);
 }
