@@ -17,8 +17,8 @@ import type { VariableDefinition } from '@/utils/variables/variable';
 /** `maxLength` is the number of characters that fit at the largest font size. */
 const REGULAR_METRICS = { minWidth: 120, maxLength: 9 };
 const NARROW_METRICS = { minWidth: 84, maxLength: 4 };
-const AGE_TAB_HEIGHT = 18;
-const AGE_TAB_OVERHANG = 5;
+/** Includes a line for the age, so that no tile moves when values turn stale between polls. */
+const MIN_TILE_HEIGHT = 76;
 
 type PanelTileProps = {
   definition: VariableDefinition;
@@ -45,7 +45,7 @@ export const PanelTile = memo(function PanelTile({
   const valueText = formatValue(reading.value, definition);
   const label = `${definition.name}, ${describeReading(reading, definition)}`;
   const backgroundColor = reading.isStale ? colors.surfaceMuted : colors.surface;
-  const paddingTop = AGE_TAB_HEIGHT * fontScale - AGE_TAB_OVERHANG;
+  const sizeStyle = { flexBasis: minWidth * fontScale, minHeight: MIN_TILE_HEIGHT * fontScale };
   const age = reading.ageSeconds !== null && <StaleAge ageSeconds={reading.ageSeconds} />;
 
   return (
@@ -53,7 +53,7 @@ export const PanelTile = memo(function PanelTile({
       aria-label={trendColor === null ? label : `${label}, trended`}
       accessibilityHint="Adds this value to Trends"
       onPress={() => addTrend(definition)}
-      style={[styles.tile, { backgroundColor, paddingTop, flexBasis: minWidth * fontScale }]}
+      style={[styles.tile, sizeStyle, { backgroundColor }]}
     >
       <View style={styles.row}>
         <Text size="caption" color="textMuted" style={styles.name}>
@@ -70,7 +70,7 @@ export const PanelTile = memo(function PanelTile({
         />
         {trendColor !== null && <ChartLine size={16} color={trendColor} />}
       </View>
-      {isNarrow && age && <View style={[styles.ageTab, { backgroundColor }]}>{age}</View>}
+      {isNarrow && age}
     </Touchable>
   );
 });
@@ -79,21 +79,13 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
+    justifyContent: 'center',
     paddingLeft: SPACING.md,
-    padding: SPACING.sm,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
   },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   valueRow: { flexWrap: 'wrap', alignContent: 'center', minHeight: 32 },
   name: { flexShrink: 1 },
-  // On the top edge the age takes no room, so no tile moves when values turn stale between polls.
-  ageTab: {
-    position: 'absolute',
-    top: -AGE_TAB_OVERHANG,
-    right: 0,
-    paddingTop: 2,
-    paddingHorizontal: SPACING.sm,
-    borderTopLeftRadius: RADIUS.field,
-    borderTopRightRadius: RADIUS.field,
-  },
 });
