@@ -12,7 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { RADIUS, SPACING } from '@/utils/theme/tokens';
 
 /** With large text in a narrower window, the label would leave no room for the title. */
-const LABEL_MIN_WINDOW_WIDTH = 190;
+const LABEL_MIN_WINDOW_WIDTH = 200;
 
 /** Also handles Android's back button, which asks first because it is easily pressed by mistake. */
 export function DisconnectButton({ onDisconnect }: { onDisconnect: () => void }): ReactElement {
@@ -21,6 +21,7 @@ export function DisconnectButton({ onDisconnect }: { onDisconnect: () => void })
   const { target } = useSession().connection;
   const [isConfirming, setIsConfirming] = useState(false);
   useBackButton(true, () => setIsConfirming(true));
+  const hasLabel = width >= LABEL_MIN_WINDOW_WIDTH * fontScale;
 
   return (
     <>
@@ -29,8 +30,8 @@ export function DisconnectButton({ onDisconnect }: { onDisconnect: () => void })
         onPress={onDisconnect}
         style={[styles.button, { backgroundColor: colors.accentSurface }]}
       >
-        <Icon icon={Unplug} color="accent" />
-        {width >= LABEL_MIN_WINDOW_WIDTH * fontScale && (
+        <Icon icon={Unplug} size={hasLabel ? 16 : 22} color="accent" />
+        {hasLabel && (
           <Text size="caption" weight="semibold" color="accent">
             Disconnect
           </Text>
@@ -56,7 +57,7 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
   },

@@ -11,7 +11,7 @@ import { useSession } from '@/hooks/useSession';
 import { SPACING } from '@/utils/theme/tokens';
 
 /** In a narrower window the longest badges do not fit beside the buttons. */
-const SINGLE_ROW_MIN_WIDTH = 384;
+const SINGLE_ROW_MIN_WIDTH = 388;
 const MAX_SHORT_LABEL_LENGTH = 12;
 /** With less than `minWidth` left for the title, the buttons wrap below it. */
 const SHORT_TITLE = { size: 'title', minWidth: 72 } as const;
