@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useMenu } from '@/hooks/useMenu';
 import { useSession } from '@/hooks/useSession';
 import { createTrendFrame, type TrendFrame } from '@/utils/trends/trendFrame';
-import { addMenuOptions } from '@/utils/trends/trendSeries';
+import { addEnumLabels } from '@/utils/trends/trendSeries';
 import { takeSnapshot, watchSnapshots } from '@/utils/trends/watchSnapshots';
 
 /** The live or the paused frame. While paused, new samples leave its identity unchanged. */
@@ -17,7 +17,7 @@ export function useTrendFrame(plotWidth: number): TrendFrame {
   useEffect(() => watchSnapshots(trendStore, setSnapshot), [trendStore]);
 
   return useMemo(() => {
-    const series = addMenuOptions(snapshot.series, menu);
+    const series = addEnumLabels(snapshot.series, menu);
     return createTrendFrame({ ...snapshot, series }, windowMinutes, plotWidth);
   }, [snapshot, menu, windowMinutes, plotWidth]);
 }

@@ -2,13 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
-import {
-  createDraftSchema,
-  formatDraftText,
-  getInitialDraftText,
-  isNumeric,
-} from '@/utils/writes/draft';
+import { isNumeric, type VariableDefinition, type VariableValue } from '@/utils/variables/variable';
+import { createDraftSchema, formatDraftText, getInitialDraftText } from '@/utils/writes/draft';
 
 export type WriteDraft = {
   text: string;

@@ -3,8 +3,7 @@ import { useEffect, useState } from 'react';
 import { useSession } from '@/hooks/useSession';
 import { useVariableReading } from '@/hooks/useVariableReading';
 import { useVariableSubscription } from '@/hooks/useVariableSubscription';
-import type { VariableReading } from '@/utils/variables/variableReading';
-import { isLive } from '@/utils/writes/isLive';
+import { isLive, type VariableReading } from '@/utils/variables/variableReading';
 
 /**
  * Polls the variable of an edit sheet. A sheet that opens without a live value, as for a restore,

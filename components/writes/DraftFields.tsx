@@ -11,9 +11,8 @@ import { useTheme } from '@/hooks/useTheme';
 import type { WriteDraft } from '@/hooks/useWriteDraft';
 import { RADIUS, SPACING } from '@/utils/theme/tokens';
 import { describeReading } from '@/utils/variables/describeReading';
-import type { VariableDefinition } from '@/utils/variables/variable';
+import { isNumeric, type VariableDefinition } from '@/utils/variables/variable';
 import type { VariableReading } from '@/utils/variables/variableReading';
-import { isNumeric } from '@/utils/writes/draft';
 
 type DraftFieldsProps = {
   definition: VariableDefinition;

@@ -7,8 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { ValueText } from '@/components/ui/ValueText';
 import { SPACING } from '@/utils/theme/tokens';
-import { formatExactValue } from '@/utils/variables/formatValue';
-import { appendUnit } from '@/utils/writes/appendUnit';
+import { appendUnit, formatExactValue } from '@/utils/variables/formatValue';
 import type { WriteConfirmation } from '@/utils/writes/writer';
 
 /** A longer value would break across lines in half of a 320 wide screen. */

@@ -12,7 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { ValueText } from '@/components/ui/ValueText';
 import { SPACING } from '@/utils/theme/tokens';
-import { appendUnit } from '@/utils/writes/appendUnit';
+import { appendUnit } from '@/utils/variables/formatValue';
 import { describeTurbine } from '@/utils/writes/writeLogRows';
 import type { WriteRequest } from '@/utils/writes/writeLogStore';
 import { getWriteResultText } from '@/utils/writes/writeText';

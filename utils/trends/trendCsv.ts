@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 
 import type { Menu } from '@/utils/menu/menu';
-import { addMenuOptions, type TrendSeries } from '@/utils/trends/trendSeries';
+import { addEnumLabels, type TrendSeries } from '@/utils/trends/trendSeries';
 import type { TrendState } from '@/utils/trends/trendStore';
-import { isDiscrete } from '@/utils/trends/unitGroups';
 import { formatMarker } from '@/utils/trends/writeMarker';
 import { formatValue } from '@/utils/variables/formatValue';
+import { isNumeric } from '@/utils/variables/variable';
 
 const ISO_8601_FORMAT = 'YYYY-MM-DDTHH:mm:ss.SSSZ';
 
@@ -25,12 +25,12 @@ export function createTrendRows(
   function addColumn({ definition, points }: TrendSeries, columnIndex: number): void {
     for (const { timeMs, value } of points) {
       const cells = cellsByTime.get(timeMs) ?? createEmptyCells();
-      cells[columnIndex] = isDiscrete(definition) ? formatValue(value, definition) : value;
+      cells[columnIndex] = isNumeric(definition) ? value : formatValue(value, definition);
       cellsByTime.set(timeMs, cells);
     }
   }
-  addMenuOptions(pausedSnapshot?.series ?? [], menu).forEach(addColumn);
-  addMenuOptions(series, menu).forEach(addColumn);
+  addEnumLabels(pausedSnapshot?.series ?? [], menu).forEach(addColumn);
+  addEnumLabels(series, menu).forEach(addColumn);
 
   const entries = [
     ...[...cellsByTime].map(([timeMs, cells]) => ({ timeMs, cells: [...cells, ''] })),

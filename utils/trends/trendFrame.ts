@@ -7,14 +7,10 @@ import {
 import { createTimeRange, isInRange, type TimeRange } from '@/utils/trends/timeAxis';
 import { findFirstIndexFrom, type TrendSeries } from '@/utils/trends/trendSeries';
 import type { TrendSnapshot } from '@/utils/trends/trendStore';
-import {
-  groupSeriesByUnit,
-  HALF_TURN_DEGREES,
-  isAngle,
-  isDiscrete,
-} from '@/utils/trends/unitGroups';
+import { groupSeriesByUnit, HALF_TURN_DEGREES, isAngle } from '@/utils/trends/unitGroups';
 import { createValueAxis, type ValueAxis } from '@/utils/trends/valueAxis';
 import type { WriteMarker } from '@/utils/trends/writeMarker';
+import { isNumeric } from '@/utils/variables/variable';
 
 export const LINE_WIDTH = 2;
 // A bucket draws one stroke to its minimum and one to its maximum. In a narrower bucket they overlap.
@@ -59,6 +55,6 @@ function getVisibleSegments(series: TrendSeries, range: TimeRange, bucketMs: num
   return splitSegments(points.slice(Math.max(0, startIndex - 1)), maxValueJump)
     .filter((segment) => segment.some(({ timeMs }) => timeMs >= range.startMs))
     .map((segment) =>
-      isDiscrete(definition) ? dropRepeatedValues(segment) : downsampleSegment(segment, bucketMs),
+      isNumeric(definition) ? downsampleSegment(segment, bucketMs) : dropRepeatedValues(segment),
     );
 }

@@ -1,6 +1,7 @@
 import type { Menu } from '@/utils/menu/menu';
+import { addMenuOptions } from '@/utils/panel/panelLayout';
 import type { VariableDefinition } from '@/utils/variables/variable';
-import type { VariableReading } from '@/utils/variables/variableReading';
+import { isLive, type VariableReading } from '@/utils/variables/variableReading';
 
 export const MAX_POINT_COUNT = 900;
 
@@ -41,7 +42,7 @@ export function recordReading(
   reading: VariableReading,
   timeMs: number,
 ): TrendSeries {
-  if (reading.value === null || reading.isStale) return recordGap(series);
+  if (!isLive(reading)) return recordGap(series);
 
   const intervalMs = timeMs - (series.points.at(-1)?.timeMs ?? -Infinity);
   // A clock correction that is too small for the store to detect must not break the sort order.
@@ -54,14 +55,11 @@ export function recordReading(
 }
 
 /** The panel's enum has no labels of its own, and it can be trended before the menu arrives. */
-export function addMenuOptions(
-  allSeries: readonly TrendSeries[],
-  menu: Menu | null,
-): TrendSeries[] {
-  return allSeries.map((series) => {
-    const options = menu?.definitionsById.get(series.definition.id)?.options;
-    return options ? { ...series, definition: { ...series.definition, options } } : series;
-  });
+export function addEnumLabels(allSeries: readonly TrendSeries[], menu: Menu | null): TrendSeries[] {
+  return allSeries.map((series) => ({
+    ...series,
+    definition: addMenuOptions(series.definition, menu),
+  }));
 }
 
 /** Binary search for the first point at or after `timeMs`; `points.length` if there is none. */

@@ -133,7 +133,7 @@ function shiftState(state: TrendState, changeMs: number): TrendState {
   }
   function shiftRecords({ series, markers }: TrendState | TrendSnapshot) {
     return {
-      series: series.map((each) => ({ ...each, points: each.points.map(shiftTime) })),
+      series: series.map(({ points, ...fields }) => ({ ...fields, points: points.map(shiftTime) })),
       markers: markers.map(shiftTime),
     };
   }

@@ -1,5 +1,5 @@
 import type { TrendSeries } from '@/utils/trends/trendSeries';
-import type { VariableDefinition } from '@/utils/variables/variable';
+import { isNumeric, type VariableDefinition } from '@/utils/variables/variable';
 
 const ANGLE_UNITS = ['°', 'deg'];
 
@@ -13,10 +13,6 @@ export type UnitGroup = {
   series: TrendSeries[];
 };
 
-export function isDiscrete({ type }: VariableDefinition): boolean {
-  return type === 'enum' || type === 'bool';
-}
-
 export function isAngle({ unit }: VariableDefinition): boolean {
   return ANGLE_UNITS.includes(unit);
 }
@@ -26,7 +22,7 @@ export function groupSeriesByUnit(allSeries: readonly TrendSeries[]): UnitGroup[
   const groupsByKey = new Map<string, UnitGroup>();
   for (const series of allSeries) {
     const { definition } = series;
-    const hasOwnAxis = definition.unit === '' || isDiscrete(definition);
+    const hasOwnAxis = definition.unit === '' || !isNumeric(definition);
     const key = hasOwnAxis ? `variable:${definition.id}` : `unit:${definition.unit}`;
     const group = groupsByKey.get(key);
     if (group) group.series.push(series);

@@ -1,6 +1,6 @@
-import { HALF_TURN_DEGREES, isAngle, isDiscrete, type UnitGroup } from '@/utils/trends/unitGroups';
+import { HALF_TURN_DEGREES, isAngle, type UnitGroup } from '@/utils/trends/unitGroups';
 import { formatValue, getFractionDigits } from '@/utils/variables/formatValue';
-import type { VariableDefinition } from '@/utils/variables/variable';
+import { isNumeric, type VariableDefinition } from '@/utils/variables/variable';
 
 const MAX_INTERVAL_COUNT = 6;
 const STEP_FACTORS = [1, 2, 3, 4, 5, 10, 20, 30, 40, 50];
@@ -26,7 +26,7 @@ export type ValueAxis = {
 
 /** Creates the axis that contains `values`, which are the drawn values of all series of `group`. */
 export function createValueAxis(group: UnitGroup, values: number[]): ValueAxis {
-  if (isDiscrete(group.definition)) return createDiscreteAxis(group.definition, values);
+  if (!isNumeric(group.definition)) return createDiscreteAxis(group.definition, values);
   if (values.length === 0) return { isDiscrete: false, ticks: [], getFraction: () => 0 };
   return createContinuousAxis(group, Math.min(...values), Math.max(...values));
 }

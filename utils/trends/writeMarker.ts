@@ -1,3 +1,5 @@
+import { appendUnit } from '@/utils/variables/formatValue';
+
 export type WriteMarker = {
   /** Phone clock. */
   timeMs: number;
@@ -11,7 +13,7 @@ export type WriteMarker = {
 
 export function formatMarker(marker: WriteMarker): string {
   const { itemName, oldValueText, newValueText, unit, isConfirmed } = marker;
-  const change = `${itemName} ${oldValueText} → ${newValueText} ${unit}`.trimEnd();
+  const change = `${itemName} ${oldValueText} → ${appendUnit(newValueText, unit)}`;
   return isConfirmed ? change : `Not confirmed: ${change}`;
 }
 

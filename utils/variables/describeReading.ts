@@ -1,5 +1,5 @@
 import { formatAge } from '@/utils/variables/formatAge';
-import { formatValue } from '@/utils/variables/formatValue';
+import { appendUnit, formatValue } from '@/utils/variables/formatValue';
 import type { VariableDefinition } from '@/utils/variables/variable';
 import type { VariableReading } from '@/utils/variables/variableReading';
 
@@ -9,6 +9,6 @@ export function describeReading(
   definition: VariableDefinition,
 ): string {
   if (value === null) return 'no value';
-  const valueText = `${formatValue(value, definition)} ${definition.unit}`.trim();
+  const valueText = appendUnit(formatValue(value, definition), definition.unit);
   return ageSeconds === null ? valueText : `${valueText}, ${formatAge(ageSeconds)} old`;
 }

@@ -1,4 +1,4 @@
-import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
+import { isNumeric, type VariableDefinition, type VariableValue } from '@/utils/variables/variable';
 
 export const MISSING_VALUE_TEXT = '—';
 
@@ -43,6 +43,10 @@ export function formatExactValue(
   definition: VariableDefinition,
 ): string {
   const text = formatValue(value, definition);
-  const isNumeric = definition.type === 'float' || definition.type === 'int';
-  return isNumeric && typeof value === 'number' && Number(text) !== value ? String(value) : text;
+  const isRounded = isNumeric(definition) && typeof value === 'number' && Number(text) !== value;
+  return isRounded ? String(value) : text;
+}
+
+export function appendUnit(valueText: string, unit: string): string {
+  return unit === '' ? valueText : `${valueText} ${unit}`;
 }

@@ -23,3 +23,7 @@ export type VariableSample = {
   timestampMs: number;
   quality: 'good' | 'stale' | 'bad';
 };
+
+export function isNumeric({ type }: VariableDefinition): boolean {
+  return type === 'int' || type === 'float';
+}

@@ -20,6 +20,10 @@ export function createReading(sample: VariableSample, ageMs: number): VariableRe
   return { value: sample.value, isStale, ageSeconds: isStale ? Math.floor(ageMs / 1000) : null };
 }
 
+export function isLive({ value, isStale }: VariableReading): boolean {
+  return value !== null && !isStale;
+}
+
 export function isSameReading(first: VariableReading, second: VariableReading): boolean {
   return first.value === second.value && first.ageSeconds === second.ageSeconds;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
+import { isNumeric, type VariableDefinition, type VariableValue } from '@/utils/variables/variable';
 import { getAdjacentValue, getNumberRules, removeBinaryError } from '@/utils/writes/numberRules';
 import { formatNumberText, parseNumberText, type ParseResult } from '@/utils/writes/numberText';
 import { OPTION_HINT, validateValue } from '@/utils/writes/validateValue';
@@ -8,10 +8,6 @@ import { OPTION_HINT, validateValue } from '@/utils/writes/validateValue';
 /** The edit form's state: typed text, an option's value as text, or "true" or "false". */
 type Draft = { newValue: string };
 type ValidDraft = { newValue: VariableValue };
-
-export function isNumeric({ type }: VariableDefinition): boolean {
-  return type === 'int' || type === 'float';
-}
 
 export function formatDraftText(value: VariableValue, definition: VariableDefinition): string {
   if (definition.type === 'bool') return String(Boolean(value));

@@ -1,8 +1,7 @@
 import type { Connection } from '@/utils/session/connection';
-import { formatExactValue } from '@/utils/variables/formatValue';
+import { appendUnit, formatExactValue } from '@/utils/variables/formatValue';
 import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
-import { appendUnit } from '@/utils/writes/appendUnit';
-import { isLive } from '@/utils/writes/isLive';
+import { isLive } from '@/utils/variables/variableReading';
 import { readBackValue } from '@/utils/writes/readBack';
 import type { WriteResult } from '@/utils/writes/writeLogStore';
 

@@ -1,6 +1,5 @@
-import { formatExactValue } from '@/utils/variables/formatValue';
+import { appendUnit, formatExactValue } from '@/utils/variables/formatValue';
 import type { VariableDefinition, VariableValue } from '@/utils/variables/variable';
-import { appendUnit } from '@/utils/writes/appendUnit';
 import {
   getAdjacentValue,
   getNumberRules,

@@ -1,4 +1,4 @@
-import { appendUnit } from '@/utils/writes/appendUnit';
+import { appendUnit } from '@/utils/variables/formatValue';
 import type { WriteRequest } from '@/utils/writes/writeLogStore';
 import type { WriteRestriction } from '@/utils/writes/writePermission';
 import type { NotWrittenReason } from '@/utils/writes/writer';

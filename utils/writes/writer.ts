@@ -3,8 +3,7 @@ import type { Connection } from '@/utils/session/connection';
 import type { TrendStore } from '@/utils/trends/trendStore';
 import { formatExactValue } from '@/utils/variables/formatValue';
 import type { VariableValue } from '@/utils/variables/variable';
-import type { VariableReading } from '@/utils/variables/variableReading';
-import { isLive } from '@/utils/writes/isLive';
+import { isLive, type VariableReading } from '@/utils/variables/variableReading';
 import { sendWrite } from '@/utils/writes/sendWrite';
 import { validateValue } from '@/utils/writes/validateValue';
 import {

@@ -1,3 +1,0 @@
-export function appendUnit(valueText: string, unit: string): string {
-  return unit === '' ? valueText : `${valueText} ${unit}`;
-}
