@@ -94,17 +94,12 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright passes each fixture a function named `use`, which is not React's hook.
-    files: ['tests/e2e/**', 'dev/screenshots/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
-  },
-  {
     files: PRODUCTION_FILES,
     ignores: TEST_FILES,
     rules: {
       ...createLibraryRule(),
       ...createLayerRule(),
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }],
+      '@typescript-eslint/no-require-imports': 'error',
       // A dev or transitive package would reach the bundle without being on the reviewed list.
       'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
       'no-console': 'error',

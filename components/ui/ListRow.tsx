@@ -5,10 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { SPACING, TOUCH_SIZE, type ColorName } from '@/utils/theme/tokens';
 
-type ListRowProps = Pick<
-  TouchableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled'
-> & {
+type ListRowProps = Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'disabled'> & {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;

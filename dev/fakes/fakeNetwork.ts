@@ -1,7 +1,7 @@
 import type { ControllerAddress } from '@/utils/controller/controllerClient';
 import type { FetchFunction } from '@/utils/platform/dependencies';
 
-export type RecordedRequest = {
+type RecordedRequest = {
   url: string;
   /** Excludes the query string. */
   path: string;
@@ -20,7 +20,7 @@ export type RecordedRequest = {
 
 type RequestHandler = (request: Request) => Response | Promise<Response>;
 
-export type FakeNetwork = {
+type FakeNetwork = {
   /** A request to an address without a server stays pending until its signal aborts. */
   fetch: FetchFunction;
   /** Replaces any server at `address`. */

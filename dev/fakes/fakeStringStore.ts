@@ -1,6 +1,6 @@
 import type { StringStore } from '@/utils/platform/dependencies';
 
-export type StoreCall = { method: keyof StringStore; key: string; value?: string };
+type StoreCall = { method: keyof StringStore; key: string; value?: string };
 
 export type FakeStringStore = StringStore & {
   entries: Map<string, string>;

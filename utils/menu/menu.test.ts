@@ -1,7 +1,7 @@
 import { createDefinition } from '@/tests/support/writeFixtures';
 import { buildMenu } from '@/utils/menu/menu';
 import { getMenuErrorText } from '@/utils/menu/menuErrorText';
-import { filterMenuEntries, getMenuPath, searchMenuItems } from '@/utils/menu/searchMenu';
+import { filterMenuEntries, getMenuPath } from '@/utils/menu/searchMenu';
 
 function createGroupNode(id, parentId) {
   return { id, parentId, kind: parentId === null ? 'app' : 'group', name: id, variableId: null };
@@ -116,15 +116,15 @@ describe('search', () => {
     ['word order', ' pressure  gear ', ['Gear oil pressure (inlet)']],
     ['regular expression syntax', '(inlet', ['Gear oil pressure (inlet)']],
   ])('ignores %s', (_description, query, expectedNames) => {
-    expect(getNames(searchMenuItems(menu, query))).toEqual(expectedNames);
+    expect(getNames(filterMenuEntries(menu.items, query))).toEqual(expectedNames);
   });
 
   test('requires each word of the query', () => {
-    expect(searchMenuItems(menu, 'gear speed')).toEqual([]);
+    expect(filterMenuEntries(menu.items, 'gear speed')).toEqual([]);
   });
 
   test('returns each item for a blank query', () => {
-    expect(searchMenuItems(menu, ' ')).toHaveLength(2);
+    expect(filterMenuEntries(menu.items, ' ')).toHaveLength(2);
   });
 
   test('finds groups as well as items among all entries', () => {

@@ -1,4 +1,4 @@
-import type { Menu, MenuEntry, MenuItem } from '@/utils/menu/menu';
+import type { MenuEntry } from '@/utils/menu/menu';
 import { normalizeSearchText } from '@/utils/search/normalizeSearchText';
 
 /** Keeps the entries whose name contains each word of `query`, in any order. */
@@ -14,10 +14,6 @@ export function filterMenuEntries<Entry extends MenuEntry>(
     matches = matches.filter((entry) => entry.searchText.includes(word));
   }
   return matches;
-}
-
-export function searchMenuItems(menu: Menu, query: string): MenuItem[] {
-  return filterMenuEntries(menu.items, query);
 }
 
 /** For example "Turbine control › Power". Empty for an entry of the top level. */

@@ -11,8 +11,6 @@ import type { VariableValue } from '@/utils/variables/variable';
 import type { VariableReading } from '@/utils/variables/variableReading';
 import type { ReadingsById } from '@/utils/variables/variableStore';
 
-export type { SessionStatus };
-
 export type SessionTarget = Target & { profileId: string; profileName: string };
 
 /** `timeMs` is in epoch milliseconds on the phone's clock. */

@@ -1,6 +1,6 @@
 import type { SessionClock } from '@/utils/session/sessionClock';
 
-export type PausableTimer = {
+type PausableTimer = {
   /** Starts the timer or continues it. Has no effect while it runs. */
   resume: () => void;
   pause: () => void;

@@ -1,7 +1,7 @@
 import type { SessionClock } from '@/utils/session/sessionClock';
 import { POLL_INTERVAL_RANGE_MS } from '@/utils/settings/settingsStore';
 
-export type PollLoop = {
+type PollLoop = {
   /** Polls at once, then at each interval. */
   start: () => void;
   /** Also aborts the poll in flight. */

@@ -16,7 +16,7 @@ export const LINE_WIDTH = 2;
 // A bucket draws one stroke to its minimum and one to its maximum. In a narrower bucket they overlap.
 const BUCKET_WIDTH = 2 * LINE_WIDTH;
 
-export type TrendLine = { series: TrendSeries; segments: Segment[] };
+type TrendLine = { series: TrendSeries; segments: Segment[] };
 
 export type Subplot = { key: string; axis: ValueAxis; lines: TrendLine[] };
 

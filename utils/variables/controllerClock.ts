@@ -9,7 +9,7 @@ export type TimedSample = VariableSample & { sampledAtMs: number };
  * Converts controller timestamps to the session clock. Controller clocks are often wrong by hours,
  * so a controller time is only ever subtracted from another controller time.
  */
-export type ControllerClock = {
+type ControllerClock = {
   createTimedSamples: (response: VariablesResponse, sentAtMs: number) => TimedSample[];
 };
 

@@ -1,5 +1,5 @@
 /** Reference counts by variable id. */
-export type Subscriptions = {
+type Subscriptions = {
   /** Returns a function that removes this subscription; calling it again has no effect. */
   addSubscription: (variableIds: readonly string[]) => () => void;
   isSubscribed: (variableId: string) => boolean;

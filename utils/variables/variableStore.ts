@@ -24,7 +24,7 @@ type ReadRequest = {
 };
 
 /** A reading keeps its object identity until it changes. */
-export type VariableStore = ReadonlyStore<ReadingsById> & {
+type VariableStore = ReadonlyStore<ReadingsById> & {
   /** Call immediately before the request is sent. */
   createRequest: (variableIds: readonly string[]) => ReadRequest;
   /** Returns the newest known reading of each requested variable. */

@@ -1,5 +1,5 @@
 import type { Menu, MenuItem } from '@/utils/menu/menu';
-import type { SessionStatus } from '@/utils/session/connection';
+import type { SessionStatus } from '@/utils/session/sessionStatus';
 import type { VariableValue } from '@/utils/variables/variable';
 import { isRefused, type WriteRequest } from '@/utils/writes/writeLogStore';
 import { getReadOnlyReason } from '@/utils/writes/writePermission';

@@ -1,4 +1,4 @@
-import type { SessionStatus } from '@/utils/session/connection';
+import type { SessionStatus } from '@/utils/session/sessionStatus';
 import type { VariableDefinition } from '@/utils/variables/variable';
 
 type ReadOnlyReason = 'readOnlyItem' | 'readOnlyAccess';
