@@ -10,7 +10,7 @@ import { WriteLogBrowser } from '@/components/writes/WriteLogBrowser';
 import { useServices } from '@/hooks/useServices';
 import { useWriteLog } from '@/hooks/useWriteLog';
 
-export default function WriteLogScreen(): ReactElement {
+export default function WriteLogRoute(): ReactElement {
   const { writeLogStore } = useServices();
   const log = useWriteLog();
 

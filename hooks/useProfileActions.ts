@@ -1,14 +1,17 @@
 import { useRouter } from 'expo-router';
 
 import { useServices } from '@/hooks/useServices';
+import { useShareCsv } from '@/hooks/useShareCsv';
 import { useToast } from '@/hooks/useToast';
 import type { Profile } from '@/utils/profiles/profile';
 import { getSaveErrorAdvice } from '@/utils/profiles/saveError';
+import { formatProfileCsv } from '@/utils/transfer/formatProfileCsv';
 
 type ProfileActions = {
   openProfile: (profile: Profile) => void;
   editProfile: (profile: Profile) => void;
   duplicateProfile: (profile: Profile) => Promise<void>;
+  exportProfile: (profile: Profile) => Promise<void>;
   deleteProfile: (profile: Profile) => Promise<void>;
 };
 
@@ -17,6 +20,7 @@ export function useProfileActions(): ProfileActions {
   const router = useRouter();
   const { profileStore } = useServices();
   const { showToast } = useToast();
+  const shareCsv = useShareCsv();
 
   function showFailure(title: string, error: unknown): void {
     showToast({ tone: 'danger', title, message: getSaveErrorAdvice(error) });
@@ -33,6 +37,7 @@ export function useProfileActions(): ProfileActions {
         showFailure(`Could not duplicate “${name}”`, error);
       }
     },
+    exportProfile: (profile) => shareCsv(`${profile.name} targets`, formatProfileCsv(profile)),
     async deleteProfile({ id, name }) {
       try {
         await profileStore.deleteProfile(id);

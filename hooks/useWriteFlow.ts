@@ -4,8 +4,11 @@ import { useSession } from '@/hooks/useSession';
 import { useWriteFeedback } from '@/hooks/useWriteFeedback';
 import type { NotWrittenReason, WriteConfirmation } from '@/utils/writes/writer';
 
-/** Longer than a double tap, whose second tap would otherwise land on the confirmation. */
-export const DOUBLE_TAP_GUARD_MS = 500;
+/**
+ * Longer than a double tap, whose second tap would otherwise land on the confirmation. Unlike the
+ * modal's DoubleTapGuard, it disables Confirm, and also when the same confirmation is repeated.
+ */
+export const CONFIRMATION_GUARD_MS = 500;
 
 export type ConfirmationStep = {
   confirmation: WriteConfirmation;
@@ -33,7 +36,7 @@ export function useWriteFlow(onFinished: () => void): WriteFlow {
 
   useEffect(() => {
     if (step?.phase !== 'guarded') return;
-    const timer = setTimeout(() => setStep({ ...step, phase: 'ready' }), DOUBLE_TAP_GUARD_MS);
+    const timer = setTimeout(() => setStep({ ...step, phase: 'ready' }), CONFIRMATION_GUARD_MS);
     return () => clearTimeout(timer);
   }, [step]);
 

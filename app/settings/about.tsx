@@ -12,7 +12,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 
-export default function AboutScreen(): ReactElement {
+export default function AboutRoute(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="About" />

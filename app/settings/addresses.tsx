@@ -4,7 +4,7 @@ import { HostList } from '@/components/settings/HostList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 
-export default function AddressesScreen(): ReactElement {
+export default function AddressesRoute(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Addresses" />

@@ -14,7 +14,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { STALE_THRESHOLD_MS } from '@/utils/variables/variableReading';
 
-export default function SettingsScreen(): ReactElement {
+export default function SettingsRoute(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Settings" />

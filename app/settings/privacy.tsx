@@ -12,7 +12,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 
-export default function PrivacyScreen(): ReactElement {
+export default function PrivacyRoute(): ReactElement {
   const router = useRouter();
   return (
     <Screen>

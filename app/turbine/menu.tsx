@@ -11,7 +11,7 @@ import { useMenuState } from '@/hooks/useMenu';
 import { useSession } from '@/hooks/useSession';
 import { getMenuErrorText } from '@/utils/menu/menuErrorText';
 
-export default function MenuTab(): ReactElement {
+export default function MenuRoute(): ReactElement {
   const router = useRouter();
   const { menuStore } = useSession();
   const menuState = useMenuState();

@@ -12,7 +12,7 @@ import { useTrendedVariableIds } from '@/hooks/useTrendSelection';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/utils/theme/tokens';
 import { MAX_SERIES_COUNT } from '@/utils/trends/trendStore';
 
-export default function TrendsScreen(): ReactElement | null {
+export default function TrendsRoute(): ReactElement | null {
   const isFocused = useIsFocused();
   const hasSeries = useTrendedVariableIds().length > 0;
   const [isChooserOpen, setIsChooserOpen] = useState(false);

@@ -4,7 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ExampleTable } from '@/components/import/ExampleTable';
-import { UnsavedChangesGuard } from '@/components/profiles/UnsavedChangesGuard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,6 +13,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useServices } from '@/hooks/useServices';
 import {
   MAX_IMPORT_BYTE_COUNT,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getApplicationIcon } from '@/components/menu/applicationIcon';
 import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
@@ -26,9 +27,7 @@ export const ApplicationCard = memo(function ApplicationCard({
       style={[styles.card, { backgroundColor: colors.surface }]}
     >
       <View style={styles.iconRow}>
-        <View style={[styles.iconFrame, { backgroundColor: colors.accentSurface }]}>
-          <Icon icon={getApplicationIcon(group)} size={24} color="accent" />
-        </View>
+        <IconTile icon={getApplicationIcon(group)} iconSize={24} />
         <Icon icon={ChevronRight} />
       </View>
       <Text weight="semibold">{group.name}</Text>
@@ -47,5 +46,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingBottom: SPACING.sm,
   },
-  iconFrame: { padding: SPACING.sm, borderRadius: RADIUS.field },
 });

@@ -1,15 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { MenuGroup } from '@/utils/menu/menu';
 import { SPACING } from '@/utils/theme/tokens';
-
-/** From this font scale, the parent's name would leave no room for that of the current level. */
-const COLLAPSED_PARENT_FONT_SCALE = 1.5;
 
 type OpenGroup = (group: MenuGroup | null) => void;
 
@@ -46,7 +44,8 @@ type BreadcrumbProps = { group: MenuGroup; onOpenGroup: OpenGroup };
 /** Fits any depth on one line: the levels between the top level and the parent collapse to "…". */
 export function Breadcrumb({ group, onOpenGroup }: BreadcrumbProps): ReactElement {
   const { parent } = group;
-  const isParentCollapsed = useWindowDimensions().fontScale >= COLLAPSED_PARENT_FONT_SCALE;
+  // With large text, the parent's name would leave no room for that of the current level.
+  const isParentCollapsed = useHasLargeText();
   return (
     <View style={styles.row}>
       <AncestorLink ancestor={null} onOpenGroup={onOpenGroup} />

@@ -4,10 +4,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AddTrendButton } from '@/components/menu/AddTrendButton';
+import { ReadingText } from '@/components/session/ReadingText';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { ReadingText } from '@/components/writes/ReadingText';
 import { useSessionStatus } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
 import { useVariableReading } from '@/hooks/useVariableReading';

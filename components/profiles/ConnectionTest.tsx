@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
+import { HostConfirmationDialog } from '@/components/session/HostConfirmationDialog';
 import { PasswordPrompt } from '@/components/session/PasswordPrompt';
-import { HostConfirmationDialog } from '@/components/settings/HostConfirmationDialog';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';

@@ -5,11 +5,11 @@ import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { ProfileFields, type ProfileFieldsHandle } from '@/components/profiles/ProfileFields';
-import { UnsavedChangesGuard } from '@/components/profiles/UnsavedChangesGuard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';

@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
-import { useExportProfile } from '@/hooks/useExportProfile';
 import { useProfileActions } from '@/hooks/useProfileActions';
 import type { Profile } from '@/utils/profiles/profile';
 
@@ -16,8 +15,7 @@ type ProfileMenuProps = {
 };
 
 export function ProfileMenu({ profile, onDelete, onClose }: ProfileMenuProps): ReactElement {
-  const { editProfile, duplicateProfile } = useProfileActions();
-  const exportProfile = useExportProfile();
+  const { editProfile, duplicateProfile, exportProfile } = useProfileActions();
 
   return (
     <ActionSheet

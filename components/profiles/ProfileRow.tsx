@@ -3,21 +3,19 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SwipeableRow, type SwipeAction } from '@/components/profiles/SwipeableRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useProfileActions } from '@/hooks/useProfileActions';
 import type { Profile } from '@/utils/profiles/profile';
 import { formatLastConnected } from '@/utils/profiles/profileList';
 import { formatCount } from '@/utils/text/formatCount';
 import { SPACING, TONE_COLORS, TOUCH_SIZE } from '@/utils/theme/tokens';
-
-/** Above this scale, a long word in a profile name needs the width of the logo. */
-const MAX_LOGO_FONT_SCALE = 1.5;
 
 type ProfileRowProps = {
   profile: Profile;
@@ -40,7 +38,8 @@ export const ProfileRow = memo(function ProfileRow({
   onDelete,
 }: ProfileRowProps): ReactElement {
   const { openProfile, editProfile, duplicateProfile } = useProfileActions();
-  const { fontScale } = useWindowDimensions();
+  // With large text, a long word in a profile name needs the width of the logo.
+  const hasLogo = !useHasLargeText();
   const targetCountText = formatCount(profile.targets.length, 'target');
   const lastConnectedText = formatLastConnected(profile.lastConnectedAt, nowMs);
 
@@ -84,7 +83,7 @@ export const ProfileRow = memo(function ProfileRow({
     >
       <View style={styles.row}>
         <Touchable onPress={openTargetPicker} style={styles.summary}>
-          {fontScale <= MAX_LOGO_FONT_SCALE && <Logo />}
+          {hasLogo && <Logo />}
           <View style={styles.text}>
             <Text weight="semibold">{profile.name}</Text>
             <Text size="caption" color="textMuted">

@@ -3,8 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
-import { IconTile } from '@/components/settings/IconTile';
 import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 
 type LinkRowProps = { href: Href; title: string; subtitle?: string; icon?: LucideIcon };

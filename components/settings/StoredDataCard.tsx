@@ -5,15 +5,14 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Network from 'lucide-react-native/icons/network';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { IconTile } from '@/components/settings/IconTile';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useProfiles } from '@/hooks/useProfiles';
-import { useServices } from '@/hooks/useServices';
+import { useWriteLog } from '@/hooks/useWriteLog';
 import { countStoredItems } from '@/utils/settings/privacyInventory';
 import { MAX_WRITE_LOG_ENTRY_COUNT } from '@/utils/writes/writeLogStore';
 
@@ -39,11 +38,9 @@ function CountRow({ icon, title, description, count }: CountRowProps): ReactElem
 }
 
 export function StoredDataCard(): ReactElement {
-  const { writeLogStore } = useServices();
+  const log = useWriteLog();
   const { profileCount, targetCount, passwordCount } = countStoredItems(useProfiles());
-  const entryCount = useStore(writeLogStore, (state) =>
-    state.status === 'ready' ? state.value.entries.length : null,
-  );
+  const entryCount = log.status === 'ready' ? log.value.entries.length : null;
 
   return (
     <Card>

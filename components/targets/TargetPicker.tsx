@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { HostConfirmationDialog } from '@/components/session/HostConfirmationDialog';
 import { PasswordPrompt } from '@/components/session/PasswordPrompt';
-import { HostConfirmationDialog } from '@/components/settings/HostConfirmationDialog';
 import { ConnectingRow } from '@/components/targets/ConnectingRow';
 import { ConnectionError } from '@/components/targets/ConnectionError';
 import { NetworkBanner } from '@/components/targets/NetworkBanner';

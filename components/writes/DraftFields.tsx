@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ReadingText } from '@/components/session/ReadingText';
 import { Text } from '@/components/ui/Text';
 import { NumberField } from '@/components/writes/NumberField';
 import { NumberLimits } from '@/components/writes/NumberLimits';
 import { OptionPicker } from '@/components/writes/OptionPicker';
-import { ReadingText } from '@/components/writes/ReadingText';
 import { ToggleField } from '@/components/writes/ToggleField';
 import { useTheme } from '@/hooks/useTheme';
 import type { WriteDraft } from '@/hooks/useWriteDraft';

@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_GUARD_MS } from '@/hooks/useWriteFlow';
+import { CONFIRMATION_GUARD_MS } from '@/hooks/useWriteFlow';
 import { advanceTime, enterText, pressButton, renderConnectedApp } from '@/tests/support/renderApp';
 import { createTestServices } from '@/tests/support/testServices';
 
@@ -26,13 +26,13 @@ export async function renderMenu(path, { faults = {}, simulatorOptions, prepareC
 /** Presses Write and waits until the confirmation accepts input. */
 export async function pressWrite() {
   await pressButton('Write');
-  await advanceTime(DOUBLE_TAP_GUARD_MS);
+  await advanceTime(CONFIRMATION_GUARD_MS);
 }
 
 /** Presses Confirm and waits until a repeated confirmation would accept input. */
 export async function pressConfirm() {
   await pressButton('Confirm');
-  await advanceTime(DOUBLE_TAP_GUARD_MS);
+  await advanceTime(CONFIRMATION_GUARD_MS);
 }
 
 export async function submitDraft(text) {

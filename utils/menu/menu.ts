@@ -1,5 +1,5 @@
 import type { MenuNode, MenuResponse } from '@/utils/controller/controllerClient';
-import { normalizeSearchText } from '@/utils/search/normalizeSearchText';
+import { normalizeSearchText } from '@/utils/text/normalizeSearchText';
 import type { VariableDefinition } from '@/utils/variables/variable';
 
 export const MAX_MENU_NODE_COUNT = 50_000;

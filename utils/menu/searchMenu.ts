@@ -1,5 +1,5 @@
 import type { MenuEntry } from '@/utils/menu/menu';
-import { normalizeSearchText } from '@/utils/search/normalizeSearchText';
+import { normalizeSearchText } from '@/utils/text/normalizeSearchText';
 
 /** Keeps the entries whose name contains each word of `query`, in any order. */
 export function filterMenuEntries<Entry extends MenuEntry>(

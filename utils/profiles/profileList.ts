@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 
 import { formatAddress, type Profile, type Target } from '@/utils/profiles/profile';
-import { normalizeSearchText } from '@/utils/search/normalizeSearchText';
 import { formatCount } from '@/utils/text/formatCount';
+import { normalizeSearchText } from '@/utils/text/normalizeSearchText';
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 

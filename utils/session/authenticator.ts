@@ -9,7 +9,9 @@ import type {
 
 export const CANCELLED_RESULT: ControllerResult<never> = { isOk: false, errorCode: 'cancelled' };
 
-export type SendRequest<Value> = (context: RequestContext) => Promise<ControllerResult<Value>>;
+export type SendAuthenticatedRequest<Value> = (
+  context: RequestContext,
+) => Promise<ControllerResult<Value>>;
 
 /** Holds the token for one set of credentials and renews it after a 401. */
 export type Authenticator = {
@@ -17,11 +19,13 @@ export type Authenticator = {
   logIn: () => Promise<ControllerResult<null>>;
   /** After a 401, logs in once and repeats the request. The caller aborts its own `signal`. */
   sendRead: <Value>(
-    sendRequest: SendRequest<Value>,
+    sendRequest: SendAuthenticatedRequest<Value>,
     signal?: AbortSignal,
   ) => Promise<ControllerResult<Value>>;
   /** Sends once. After a 401, logs in and still returns `tokenRejected`. */
-  sendWrite: <Value>(sendRequest: SendRequest<Value>) => Promise<ControllerResult<Value>>;
+  sendWrite: <Value>(
+    sendRequest: SendAuthenticatedRequest<Value>,
+  ) => Promise<ControllerResult<Value>>;
   /** Aborts the pending requests. No callback runs afterwards. */
   dispose: () => void;
 };
@@ -75,7 +79,7 @@ export function createAuthenticator({
   }
 
   async function sendWithToken<Value>(
-    sendRequest: SendRequest<Value>,
+    sendRequest: SendAuthenticatedRequest<Value>,
     signal: AbortSignal,
   ): Promise<ControllerResult<Value>> {
     const isCancelled = (): boolean => signal.aborted || abortController.signal.aborted;

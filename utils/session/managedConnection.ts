@@ -10,7 +10,7 @@ import {
   CANCELLED_RESULT,
   createAuthenticator,
   type Authenticator,
-  type SendRequest,
+  type SendAuthenticatedRequest,
 } from '@/utils/session/authenticator';
 import type { Connection, PollEvent, SessionTarget } from '@/utils/session/connection';
 import { createPausableTimer } from '@/utils/session/pausableTimer';
@@ -109,7 +109,7 @@ export function createConnection(options: ConnectionOptions): ManagedConnection 
   }
 
   async function sendRead<Value>(
-    sendRequest: SendRequest<Value>,
+    sendRequest: SendAuthenticatedRequest<Value>,
     signal?: AbortSignal,
   ): Promise<ControllerResult<Value>> {
     if (abortController.signal.aborted) return CANCELLED_RESULT;

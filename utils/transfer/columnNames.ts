@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/utils/search/normalizeSearchText';
+import { normalizeSearchText } from '@/utils/text/normalizeSearchText';
 
 // host precedes label, so "Hostname" is the label only beside a better column for the host.
 const IMPORT_FIELDS = ['host', 'label', 'profile', 'port', 'route', 'login', 'password'] as const;

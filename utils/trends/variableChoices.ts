@@ -1,7 +1,7 @@
 import type { Menu, MenuItem } from '@/utils/menu/menu';
 import { filterMenuEntries } from '@/utils/menu/searchMenu';
 import { PANEL_DEFINITIONS } from '@/utils/panel/panelLayout';
-import { normalizeSearchText } from '@/utils/search/normalizeSearchText';
+import { normalizeSearchText } from '@/utils/text/normalizeSearchText';
 
 const PANEL_ITEMS: MenuItem[] = PANEL_DEFINITIONS.map((definition) => ({
   kind: 'item',
