@@ -9,15 +9,11 @@ import {
   getFieldTexts,
   renderEditor,
 } from '@/tests/support/profileScreens';
-import {
-  createNewProfile,
-  createPassword,
-  disablePasswordSaving,
-  failCalls,
-  readProfiles,
-} from '@/tests/support/profileStorage';
+import { createNewProfile, createPassword, readProfiles } from '@/tests/support/profileStorage';
 import { enterText, pressBackButton, pressButton, renderApp } from '@/tests/support/renderApp';
+import { failCalls } from '@/tests/support/storeFaults';
 import { addTestProfile, createNewTarget, createTestServices } from '@/tests/support/testServices';
+import { disablePasswordSaving } from '@/utils/settings/passwordSaving';
 
 const { login, password } = TEST_LOGINS.readwrite;
 const FIELDS_WITHOUT_PASSWORD = {
@@ -164,7 +160,7 @@ describe('Save', () => {
   });
 
   test('needs no password while shouldSavePasswords is false', async () => {
-    await disablePasswordSaving(context.services.settingsStore);
+    await disablePasswordSaving(context.services);
     await renderApp(context, '/profiles/new');
     await enterFields(FIELDS_WITHOUT_PASSWORD);
 

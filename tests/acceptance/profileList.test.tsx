@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { TEST_LOGINS } from '@/dev/testLogins';
 import { chooseAction, enterFields, getRowNames } from '@/tests/support/profileScreens';
-import { createNewProfile, failCalls, PROFILES_KEY } from '@/tests/support/profileStorage';
+import { createNewProfile, PROFILES_KEY } from '@/tests/support/profileStorage';
 import {
   advanceTime,
   enterText,
@@ -10,6 +10,7 @@ import {
   renderApp,
   restartApp,
 } from '@/tests/support/renderApp';
+import { failCalls } from '@/tests/support/storeFaults';
 import { addTestProfile, createNewTarget, createTestServices } from '@/tests/support/testServices';
 
 const SEARCH_LABEL = 'Search profiles and turbines';

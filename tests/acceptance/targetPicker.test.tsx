@@ -10,6 +10,7 @@ import {
   TEST_ADDRESS,
 } from '@/tests/support/testServices';
 import { PROBE_INTERVAL_MS } from '@/utils/reachability/reachabilityMonitor';
+import { disablePasswordSaving } from '@/utils/settings/passwordSaving';
 
 const REQUEST_TIMEOUT_MS = 3000;
 const NETWORK_MESSAGE = 'Not on a network that can reach this controller';
@@ -207,10 +208,7 @@ describe('password prompt', () => {
   });
 
   test('connects without storing the password while shouldSavePasswords is false', async () => {
-    await context.services.settingsStore.update((settings) => ({
-      ...settings,
-      shouldSavePasswords: false,
-    }));
+    await disablePasswordSaving(context.services);
     await openPicker();
     await pressButton(TARGET_ROW);
 

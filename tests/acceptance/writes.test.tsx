@@ -159,7 +159,7 @@ describe('draft', () => {
 });
 
 describe('result', () => {
-  test.each([
+  describe.each([
     ['deny', 'Your access rights do not allow this change', 2050, { result: 'denied' }],
     ['reject', /Parameter is interlocked/, 2050, { result: 'rejected' }],
     [
@@ -169,24 +169,32 @@ describe('result', () => {
       { result: 'ok', mismatchedReadBack: '1780' },
     ],
     ['dropResponse', 'Write not confirmed — check value', 1500, { result: 'timeout' }],
-  ])(
-    'of the write fault %s is a lasting message, the read-back, one log entry and one request',
-    async (writeFault, expectedMessage, expectedRowValue, expectedEntry) => {
+  ])('of the write fault %s', (writeFault, expectedMessage, expectedRowValue, expectedEntry) => {
+    async function renderFinishedWrite() {
       const context = await renderMenu(POWER_LIMIT_PATH, { faults: { writeFault } });
       await submitDraft('1500');
-
       await pressConfirm();
       await advanceTime(MAX_WRITE_DURATION_MS);
       await advanceTime(POLL_INTERVAL_MS);
+      return context;
+    }
+
+    test('is shown in a persistent toast and in the row', async () => {
+      await renderFinishedWrite();
 
       expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
       expect(screen.getByLabelText(`Active power limit, ${expectedRowValue} kW`)).toBeOnTheScreen();
+    });
+
+    test('is logged as one entry for one request', async () => {
+      const context = await renderFinishedWrite();
+
       expect(getLogEntries(context)).toMatchObject([
         { oldValue: '2050', newValue: '1500', ...expectedEntry },
       ]);
       expect(countWriteRequests(context)).toBe(1);
-    },
-  );
+    });
+  });
 
   test('is awaited with a spinner, in a sheet that cannot be closed', async () => {
     await renderMenu(POWER_LIMIT_PATH, { faults: { droppedPaths: ['/write'] } });

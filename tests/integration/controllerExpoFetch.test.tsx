@@ -5,7 +5,8 @@ import { Headers, Request, Response } from 'whatwg-fetch';
 import { createClientWithFetch, createFailure, CREDENTIALS } from '@/tests/support/testClient';
 
 // The JavaScript that runs on a phone: React Native's polyfills, axios's browser build and
-// expo/fetch. Only the native module is a fake.
+// expo/fetch. Only the native module is a fake. abort-controller and whatwg-fetch are not in
+// package.json, because their versions must be the ones that React Native depends on.
 Object.assign(globalThis, { AbortController, AbortSignal, Headers, Request, Response });
 jest.mock('axios', () => jest.requireActual('axios/dist/browser/axios.cjs'));
 

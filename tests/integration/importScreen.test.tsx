@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_LOGINS } from '@/dev/testLogins';
 import { enterText, pressButton, pressElement, renderApp } from '@/tests/support/renderApp';
+import { failCalls } from '@/tests/support/storeFaults';
 import { addTestProfile, createTestServices } from '@/tests/support/testServices';
+import { disablePasswordSaving } from '@/utils/settings/passwordSaving';
 
 const { login, password } = TEST_LOGINS.readwrite;
 const COMPLETE_LIST = `site,label,host,route,login,password\nHill,T1,127.0.0.1,park,${login},${password}`;
@@ -87,10 +89,7 @@ test('requires the missing profile name, login and password', async () => {
 });
 
 test('needs no password while shouldSavePasswords is false', async () => {
-  await context.services.settingsStore.update((settings) => ({
-    ...settings,
-    shouldSavePasswords: false,
-  }));
+  await disablePasswordSaving(context.services);
   await previewText('site,label,host,login\nHill,T1,127.0.0.1,service');
 
   await pressButton('Import 1 target');
@@ -127,9 +126,7 @@ test('keeps an existing profile of the same name unchanged', async () => {
 
 test('keeps the preview when the secure store is unavailable', async () => {
   await previewText(COMPLETE_LIST);
-  context.dependencies.secureStore.interceptCalls(() => {
-    throw new Error('Injected secure store failure');
-  });
+  failCalls(context.dependencies.secureStore);
 
   await pressButton('Import 1 target');
 

@@ -11,6 +11,7 @@ import {
   submitDraft,
 } from '@/tests/support/menuScreen';
 import { advanceTime, pressButton, renderApp, renderConnectedApp } from '@/tests/support/renderApp';
+import { failCalls } from '@/tests/support/storeFaults';
 import { addTestProfile, createNewTarget, createTestServices } from '@/tests/support/testServices';
 import { confirmHost } from '@/utils/settings/hostConfirmations';
 
@@ -114,9 +115,7 @@ describe('Erase all data', () => {
 
   test('erases the other data and reports it when the secure store fails', async () => {
     const { dependencies } = await renderPrivacyScreenAfterWrite();
-    dependencies.secureStore.interceptCalls(({ method }) => {
-      throw new Error(`${method} failed`);
-    });
+    failCalls(dependencies.secureStore);
 
     await pressButton('Erase all data');
     await pressButton('Erase everything');

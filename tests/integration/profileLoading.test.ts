@@ -3,7 +3,6 @@ import version1Document from '@/tests/fixtures/profilesVersion1.json';
 import {
   createNewProfile,
   createPassword,
-  failCalls,
   getStoredPasswords,
   PASSWORD_INDEX_KEY,
   PROFILES_KEY,
@@ -11,6 +10,7 @@ import {
   recordCalls,
   startProfileStore,
 } from '@/tests/support/profileStorage';
+import { failCalls } from '@/tests/support/storeFaults';
 
 const PARK_A = createNewProfile('Park A');
 

@@ -1,11 +1,11 @@
 import {
   createNewProfile,
   createPassword,
-  failCalls,
   getStoredPasswords,
   readProfiles,
   startProfileStore,
 } from '@/tests/support/profileStorage';
+import { failCalls } from '@/tests/support/storeFaults';
 
 const PARK_A = createNewProfile('Park A', 3);
 const PARK_B = createNewProfile('Park B');

@@ -8,13 +8,10 @@ import {
   getRowNames,
   renderEditor,
 } from '@/tests/support/profileScreens';
-import {
-  createNewProfile,
-  disablePasswordSaving,
-  readProfiles,
-} from '@/tests/support/profileStorage';
+import { createNewProfile, readProfiles } from '@/tests/support/profileStorage';
 import { advanceTime, enterText, pressButton } from '@/tests/support/renderApp';
 import { createNewTarget, createTestServices, TEST_ADDRESS } from '@/tests/support/testServices';
+import { disablePasswordSaving } from '@/utils/settings/passwordSaving';
 
 const PARK_A = createNewProfile('Park A', 3);
 const [WTG_01, WTG_02, WTG_03] = PARK_A.targets;
@@ -253,7 +250,7 @@ describe('Test connection', () => {
   });
 
   test('prompts for the password while shouldSavePasswords is false', async () => {
-    await disablePasswordSaving(context.services.settingsStore);
+    await disablePasswordSaving(context.services);
     await renderEditor(context);
 
     await pressButton('Test connection');

@@ -9,6 +9,7 @@ import {
   renderApp,
   restartApp,
 } from '@/tests/support/renderApp';
+import { failCalls } from '@/tests/support/storeFaults';
 import { addTestProfile, createNewTarget, createTestServices } from '@/tests/support/testServices';
 import { confirmHost } from '@/utils/settings/hostConfirmations';
 import { disablePasswordSaving } from '@/utils/settings/passwordSaving';
@@ -28,12 +29,6 @@ async function renderWithTargets(path, targets = [createNewTarget()]) {
   await addTestProfile(context, { targets });
   await renderApp(context, path);
   return context;
-}
-
-function failStoreCalls(store) {
-  store.interceptCalls(({ method }) => {
-    throw new Error(`${method} failed`);
-  });
 }
 
 describe('Settings', () => {
@@ -75,7 +70,7 @@ describe('Settings', () => {
 
   test('reports a failed save and keeps showing the stored value', async () => {
     const { dependencies } = await renderWithTargets('/settings');
-    failStoreCalls(dependencies.keyValueStore);
+    failCalls(dependencies.keyValueStore);
 
     await pressButton('Increase poll interval');
 
@@ -128,7 +123,7 @@ describe('Clear saved passwords', () => {
 
   test('reports a failed deletion', async () => {
     const { dependencies } = await renderWithTargets('/settings');
-    failStoreCalls(dependencies.secureStore);
+    failCalls(dependencies.secureStore);
 
     await pressButton('Clear saved passwords');
     await pressButton('Delete passwords');
@@ -199,7 +194,7 @@ describe('a public host', () => {
 
   test('receives nothing when the confirmation cannot be stored', async () => {
     const { network, dependencies } = await pressPublicTarget();
-    failStoreCalls(dependencies.keyValueStore);
+    failCalls(dependencies.keyValueStore);
 
     await pressButton('Yes, allow this address');
 

@@ -9,9 +9,9 @@ import {
   submitDraft,
 } from '@/tests/support/menuScreen';
 import { advanceTime, enterText, pressButton } from '@/tests/support/renderApp';
+import { failStorageWrites } from '@/tests/support/storeFaults';
 import {
   countWriteRequests,
-  failStorageWrites,
   interceptWriteRequest,
   POWER_LIMIT_ID,
 } from '@/tests/support/writerContext';

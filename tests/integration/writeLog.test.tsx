@@ -10,9 +10,10 @@ import {
   submitDraft,
 } from '@/tests/support/menuScreen';
 import { advanceTime, enterText, pressButton, renderApp } from '@/tests/support/renderApp';
+import { failStorageWrites } from '@/tests/support/storeFaults';
 import { createTestServices } from '@/tests/support/testServices';
 import { createWriteRequest } from '@/tests/support/writeFixtures';
-import { failStorageWrites, overrideResponse, POWER_LIMIT_ID } from '@/tests/support/writerContext';
+import { overrideResponse, POWER_LIMIT_ID } from '@/tests/support/writerContext';
 
 async function renderLog() {
   const context = await createTestServices();

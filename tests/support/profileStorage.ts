@@ -52,16 +52,6 @@ export function getStoredPasswords(secureStore) {
   return passwordEntries.map(([, password]) => password).sort();
 }
 
-export function disablePasswordSaving(settingsStore) {
-  return settingsStore.update((settings) => ({ ...settings, shouldSavePasswords: false }));
-}
-
-export function failCalls(store, shouldFail = () => true) {
-  store.interceptCalls((call) => {
-    if (shouldFail(call)) throw new Error(`Injected failure of ${call.method}(${call.key})`);
-  });
-}
-
 export function recordCalls(store) {
   const calls = [];
   store.interceptCalls((call) => calls.push(call));

@@ -1,4 +1,5 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+// Not in package.json, because its version must be the one that Skia depends on.
 const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 
 let canvasKitPromise;

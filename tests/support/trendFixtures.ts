@@ -4,7 +4,7 @@ import { createSeries, recordReading } from '@/utils/trends/trendSeries';
 
 export const START_TIME_MS = Date.UTC(2027, 0, 7, 14, 0, 0);
 
-export function createDefinition(overrides = {}) {
+export function createPowerDefinition(overrides = {}) {
   return { ...ACTIVE_POWER, ...overrides };
 }
 
@@ -17,7 +17,7 @@ export function createTestSeries(values, definitionOverrides = {}) {
   return values.reduce(
     (series, value, index) =>
       recordReading(series, createLiveReading(value), START_TIME_MS + index * 1000),
-    createSeries(createDefinition(definitionOverrides), 0),
+    createSeries(createPowerDefinition(definitionOverrides), 0),
   );
 }
 

@@ -1,21 +1,15 @@
-import { TEST_LOGINS } from '@/dev/testLogins';
-import { addTestProfile, createTestServices, TEST_ADDRESS } from '@/tests/support/testServices';
+import { TEST_ADDRESS } from '@/tests/support/testServices';
+import { createConnectedContext } from '@/tests/support/testSession';
 
 export const POWER_LIMIT_ID = 'WTUR.DmdWSpt';
 
 /** Exceeds the timeouts of a write and of each of its reads together. */
 export const MAX_WRITE_DURATION_MS = 15_000;
 
-/** The result of `createTestServices` with a connected `session` whose menu is loaded. */
+/** The result of `createConnectedContext` with a `session` whose menu is loaded. */
 export async function createWriterContext(faults = {}) {
-  const context = await createTestServices();
-  context.simulator.setFaults(faults);
-  const profile = await addTestProfile(context);
-  const { sessionManager } = context.services;
-  const target = { ...profile.targets[0], profileId: profile.id, profileName: profile.name };
-  void sessionManager.connect(target, TEST_LOGINS.readwrite.password);
-  await jest.advanceTimersByTimeAsync(100);
-  return { ...context, session: sessionManager.getState().session };
+  const context = await createConnectedContext({}, faults);
+  return { ...context, session: context.getSession() };
 }
 
 /** Confirms a change of the active power limit from 2050 to 1500, without advancing time. */
@@ -56,10 +50,4 @@ export function overrideResponse({ network, simulator }, path, createResponse) {
   network.addServer(TEST_ADDRESS, (request) =>
     request.url.endsWith(path) ? createResponse() : simulator.fetch(request),
   );
-}
-
-export function failStorageWrites({ dependencies }) {
-  dependencies.keyValueStore.interceptCalls(({ method }) => {
-    if (method !== 'getItem') throw new Error(`${method} failed: storage is full`);
-  });
 }

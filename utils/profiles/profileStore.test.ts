@@ -1,13 +1,12 @@
 import {
   createNewProfile,
   createPassword,
-  disablePasswordSaving,
-  failCalls,
   getStoredPasswords,
   PROFILES_KEY,
   readProfiles,
   startProfileStore,
 } from '@/tests/support/profileStorage';
+import { failCalls } from '@/tests/support/storeFaults';
 import { getSaveErrorAdvice } from '@/utils/profiles/saveError';
 
 const PARK_A = createNewProfile('Park A');
@@ -181,9 +180,13 @@ test.each(['deletePasswords', 'erase'])('%s rejects if a password remains', asyn
 });
 
 describe('while shouldSavePasswords is false', () => {
+  function storeDisabledSetting(settingsStore) {
+    return settingsStore.update((settings) => ({ ...settings, shouldSavePasswords: false }));
+  }
+
   test('no operation stores a password', async () => {
     const { profileStore, settingsStore, secureStore } = await startProfileStore();
-    await disablePasswordSaving(settingsStore);
+    await storeDisabledSetting(settingsStore);
 
     const [profile] = await profileStore.addProfiles([PARK_A]);
     await profileStore.savePassword(profile.targets[0].id, createPassword('new'));
@@ -195,7 +198,7 @@ describe('while shouldSavePasswords is false', () => {
 
   test('a profile is saved without the secure store', async () => {
     const { profileStore, settingsStore, secureStore } = await startProfileStore();
-    await disablePasswordSaving(settingsStore);
+    await storeDisabledSetting(settingsStore);
     failCalls(secureStore);
 
     await profileStore.addProfiles([PARK_A]);
@@ -205,7 +208,7 @@ describe('while shouldSavePasswords is false', () => {
 
   test('load finishes an interrupted deletion', async () => {
     const { dependencies, settingsStore, secureStore } = await startWithParkA();
-    await disablePasswordSaving(settingsStore);
+    await storeDisabledSetting(settingsStore);
 
     await startProfileStore(dependencies);
 

@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '@/dev/testLogins';
+import { failCalls } from '@/tests/support/storeFaults';
 import { addTestProfile, createNewTarget, createTestServices } from '@/tests/support/testServices';
 import { createLoginFlow } from '@/utils/session/loginFlow';
 
@@ -41,9 +42,7 @@ test('prompts for a missing password before any request', async () => {
 
 test('prompts when the secure store cannot read the password', async () => {
   const { flow, target, dependencies } = await createFlowContext();
-  dependencies.secureStore.interceptCalls(() => {
-    throw new Error('Injected secure store failure');
-  });
+  failCalls(dependencies.secureStore);
 
   await awaitWithTimers(flow.selectTarget(target));
 

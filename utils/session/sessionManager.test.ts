@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '@/dev/testLogins';
+import { failCalls } from '@/tests/support/storeFaults';
 import { createConnectedContext, createSessionContext } from '@/tests/support/testSession';
 import { WIND_SPEED } from '@/utils/panel/panelLayout';
 
@@ -38,9 +39,7 @@ test.each([
 
 test('a failed password save is reported and leaves the session connected', async () => {
   const { services, dependencies, connectSession, getStatus } = await createSessionContext();
-  dependencies.secureStore.interceptCalls(() => {
-    throw new Error('secureStore is unavailable');
-  });
+  failCalls(dependencies.secureStore);
 
   await connectSession(password, { shouldSavePassword: true });
 

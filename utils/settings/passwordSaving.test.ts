@@ -1,3 +1,4 @@
+import { failCalls } from '@/tests/support/storeFaults';
 import { addTestProfile, createTestServices } from '@/tests/support/testServices';
 import { createServices, startServices } from '@/utils/services';
 import { disablePasswordSaving, enablePasswordSaving } from '@/utils/settings/passwordSaving';
@@ -6,10 +7,6 @@ async function createContextWithPassword() {
   const context = await createTestServices();
   const profile = await addTestProfile(context);
   return { ...context, profile };
-}
-
-function throwStorageError() {
-  throw new Error('The store is unavailable');
 }
 
 test('disabling empties the secure store and keeps the profiles', async () => {
@@ -40,7 +37,7 @@ test.each([
 
 test('the next start completes a deletion that failed', async () => {
   const { services, dependencies } = await createContextWithPassword();
-  dependencies.secureStore.interceptCalls(throwStorageError);
+  failCalls(dependencies.secureStore);
   await expect(disablePasswordSaving(services)).rejects.toThrow();
   dependencies.secureStore.interceptCalls(null);
 
@@ -51,7 +48,7 @@ test('the next start completes a deletion that failed', async () => {
 
 test('deletes nothing when the setting cannot be stored', async () => {
   const { services, dependencies, profile } = await createContextWithPassword();
-  dependencies.keyValueStore.interceptCalls(throwStorageError);
+  failCalls(dependencies.keyValueStore);
 
   await expect(disablePasswordSaving(services)).rejects.toThrow();
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createFakeKeyValueStore } from '@/dev/fakes/fakeStringStore';
+import { failCalls } from '@/tests/support/storeFaults';
 import { createDocumentStore } from '@/utils/storage/documentStore';
 
 const KEY = 'counter';
@@ -48,9 +49,7 @@ test('concurrent updates each see the previous result', async () => {
 
 test('a failed write keeps the old value', async () => {
   const { store, keyValueStore } = await loadCounterStore('{"schemaVersion":1,"count":1}');
-  keyValueStore.interceptCalls(() => {
-    throw new Error('Injected storage fault');
-  });
-  await expect(store.update(incrementCount)).rejects.toThrow('Injected storage fault');
+  failCalls(keyValueStore);
+  await expect(store.update(incrementCount)).rejects.toThrow('Injected failure');
   expect(store.getValue()).toEqual({ count: 1 });
 });

@@ -1,5 +1,5 @@
 import {
-  createDefinition,
+  createPowerDefinition,
   createLiveReading,
   createTestMarker,
   START_TIME_MS,
@@ -20,7 +20,7 @@ function createTestStore(variableIds = ['a']) {
       return () => subscribedIds.delete(id);
     },
   });
-  for (const id of variableIds) store.addSeries(createDefinition({ id }));
+  for (const id of variableIds) store.addSeries(createPowerDefinition({ id }));
 
   function emitReading(reading) {
     jest.advanceTimersByTime(1000);
@@ -45,7 +45,7 @@ describe('selection', () => {
   test('refuses a ninth series', () => {
     const { store } = createTestStore([...'abcdefgh']);
 
-    expect(store.addSeries(createDefinition({ id: 'i' }))).toBe('limitReached');
+    expect(store.addSeries(createPowerDefinition({ id: 'i' }))).toBe('limitReached');
     expect(store.getState().series).toHaveLength(8);
   });
 
@@ -53,7 +53,7 @@ describe('selection', () => {
     const { store, emitValues, getPoints } = createTestStore();
     emitValues(3);
 
-    expect(store.addSeries(createDefinition({ id: 'a' }))).toBe('alreadyAdded');
+    expect(store.addSeries(createPowerDefinition({ id: 'a' }))).toBe('alreadyAdded');
     expect(getPoints()).toHaveLength(3);
   });
 
@@ -69,7 +69,7 @@ describe('selection', () => {
     const { store } = createTestStore([...'abc']);
     store.removeSeries('b');
 
-    store.addSeries(createDefinition({ id: 'd' }));
+    store.addSeries(createPowerDefinition({ id: 'd' }));
 
     expect(store.getState().series.at(-1).colorIndex).toBe(1);
   });
@@ -237,7 +237,7 @@ describe('pause', () => {
     store.pauseChart();
 
     store.removeSeries('a');
-    store.addSeries(createDefinition({ id: 'c' }));
+    store.addSeries(createPowerDefinition({ id: 'c' }));
 
     expect(takeSnapshot(store).series.map(({ definition }) => definition.id)).toEqual(['b', 'c']);
   });

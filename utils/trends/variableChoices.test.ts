@@ -1,4 +1,4 @@
-import { createDefinition } from '@/tests/support/trendFixtures';
+import { createPowerDefinition } from '@/tests/support/trendFixtures';
 import { buildMenu } from '@/utils/menu/menu';
 import { searchVariableChoices } from '@/utils/trends/variableChoices';
 
@@ -9,7 +9,7 @@ const ITEMS = [
 ];
 const MENU = buildMenu({
   nodes: ITEMS.map((item, index) => ({ ...item, id: `${index}`, parentId: null, kind: 'item' })),
-  definitions: ITEMS.map(({ variableId }) => createDefinition({ id: variableId })),
+  definitions: ITEMS.map(({ variableId }) => createPowerDefinition({ id: variableId })),
 }).value;
 
 function searchIds(query, pinnedIds = []) {

@@ -1,10 +1,7 @@
+import { createDefinition } from '@/tests/support/writeFixtures';
 import { formatExactValue, formatValue, getFractionDigits } from '@/utils/variables/formatValue';
 
 const OPTIONS = [{ value: 0, label: 'Stopped' }];
-
-function createDefinition(overrides) {
-  return { type: 'float', step: null, options: null, ...overrides };
-}
 
 test.each([
   [{ step: 10 }, 0],

@@ -1,8 +1,8 @@
+import { failStorageWrites } from '@/tests/support/storeFaults';
 import {
   completeWrite,
   countWriteRequests,
   createWriterContext,
-  failStorageWrites,
   getLogEntries,
   interceptWriteRequest,
   MAX_WRITE_DURATION_MS,
