@@ -12,8 +12,13 @@ const ESM_PACKAGE_PREFIXES = [
 ];
 
 const baseProject = {
-  // Response bodies are read in microtasks, which a fake clock would defer until time advances.
-  fakeTimers: { doNotFake: ['queueMicrotask'] },
+  fakeTimers: {
+    // Response bodies are read in microtasks, which a fake clock would defer until time advances.
+    doNotFake: ['queueMicrotask'],
+    // A fixed start, so that no result depends on the time of day.
+    now: Date.parse('2027-01-07T10:20:00Z'),
+  },
+  setupFiles: ['<rootDir>/tests/support/raiseListenerLimit.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
 };
@@ -27,6 +32,7 @@ function createScreenProject(platform) {
     testEnvironment: '<rootDir>/tests/support/screenEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
+      ...baseProject.setupFiles,
       'react-native-gesture-handler/jestSetup',
       '@shopify/react-native-skia/jestSetup',
       '<rootDir>/tests/support/mockNativeModules.js',
