@@ -21,7 +21,7 @@ export const AddTrendButton = memo(function AddTrendButton({
   return (
     <Touchable
       aria-label={trendColor ? `${item.name} is in Trends` : `Add ${item.name} to Trends`}
-      onPress={() => addTrend(item.definition)}
+      onPress={() => addTrend({ ...item.definition, name: item.name })}
       style={styles.button}
     >
       <View style={[styles.iconFrame, { backgroundColor: trendColor ?? colors.background }]}>

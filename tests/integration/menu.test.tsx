@@ -15,8 +15,7 @@ async function getNextPolledIds({ network }) {
 
 function renderMenuResponse(path, body) {
   return renderMenu(path, {
-    prepareContext: (context) =>
-      overrideResponse(context, '/menu', () => new Response(JSON.stringify(body))),
+    prepareContext: (context) => overrideResponse(context, '/menu', () => Response.json(body)),
   });
 }
 
@@ -86,6 +85,17 @@ describe('rows', () => {
     await pressButton('Add Rated power to Trends');
 
     expect(screen.getByLabelText('Rated power is in Trends')).toBeOnTheScreen();
+  });
+
+  test('a trend series has the name of its item, not that of the variable', async () => {
+    await renderMenuResponse([], {
+      nodes: [{ id: 'a', kind: 'item', name: 'Power limit', variableId: POWER_LIMIT_ID }],
+      variables: [{ id: POWER_LIMIT_ID, name: 'DmdWSpt', type: 'int', writable: false }],
+    });
+
+    await pressButton('Add Power limit to Trends');
+
+    expect(screen.getByText('Power limit added to Trends')).toBeOnTheScreen();
   });
 });
 
