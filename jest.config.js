@@ -56,6 +56,8 @@ function createScreenProject(platform) {
 module.exports = {
   // The first render of a run transforms every route, which takes over a minute on 2 cores.
   testTimeout: 180_000,
+  // Screen tests grow a worker's heap to gigabytes, which takes longer to free than Jest waits at exit.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...baseProject,
