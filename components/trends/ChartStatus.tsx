@@ -9,8 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { TrendCursor } from '@/hooks/useTrendCursor';
+import { formatClockTime } from '@/utils/text/formatClockTime';
 import { SPACING, TOUCH_SIZE } from '@/utils/theme/tokens';
-import { formatClockTime } from '@/utils/trends/timeAxis';
 
 /** The cursor time and its padding, at a font scale of 1. */
 const MIN_TEXT_WIDTH = 84;

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
@@ -11,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { ValueText } from '@/components/ui/ValueText';
+import { formatClockTime } from '@/utils/text/formatClockTime';
 import { SPACING } from '@/utils/theme/tokens';
 import { appendUnit } from '@/utils/variables/formatValue';
 import { describeTurbine } from '@/utils/writes/writeLogRows';
@@ -24,7 +24,7 @@ type WriteLogEntryProps = { entry: WriteRequest; children: ReactNode };
 export function WriteLogEntry({ entry, children }: WriteLogEntryProps): ReactElement {
   const { oldValue, newValue, unit } = entry;
   const { tone, label, detail } = getWriteResultText(entry);
-  const timeText = dayjs(entry.sentAt).format('HH:mm:ss');
+  const timeText = formatClockTime(Date.parse(entry.sentAt));
   const turbineText = `${entry.targetLabel} · ${describeTurbine(entry)}`;
   const changeText = `from ${oldValue} to ${appendUnit(newValue, unit)}`;
   const labelParts = [entry.itemName, changeText, label, timeText, turbineText, detail];

@@ -18,7 +18,7 @@ const MIN_SCROLLED_PLOT_HEIGHT = 44;
 const PREFERRED_SUBPLOT_HEIGHT = 120;
 
 /** The area that the subplots share, without the time axis. */
-export type ChartViewport = {
+type ChartViewport = {
   width: number;
   height: number;
   fontScale: number;

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { formatClockTime } from '@/utils/text/formatClockTime';
 import type { AxisTick } from '@/utils/trends/valueAxis';
 
 const MINUTE_MS = 60_000;
@@ -20,10 +21,6 @@ export function isInRange({ startMs, endMs }: TimeRange, timeMs: number): boolea
 /** Maps `timeMs` to its position: 0 at the left edge and 1 at the right edge. */
 export function getTimeFraction({ startMs, endMs }: TimeRange, timeMs: number): number {
   return (timeMs - startMs) / (endMs - startMs);
-}
-
-export function formatClockTime(timeMs: number): string {
-  return dayjs(timeMs).format('HH:mm:ss');
 }
 
 /** Ticks at round clock times that divide `range` into at most `maxIntervalCount` intervals. */
