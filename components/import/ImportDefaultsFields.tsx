@@ -7,6 +7,7 @@ import { PasswordField } from '@/components/ui/PasswordField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { useFormField } from '@/hooks/useFormField';
 import { ROUTE_OPTIONS } from '@/utils/profiles/profile';
 import type { ImportDefaults, MissingFields } from '@/utils/transfer/importDefaults';
 
@@ -21,16 +22,13 @@ function useTextFieldProps(
   name: (typeof TEXT_FIELD_NAMES)[number],
   { form, missingFields }: ImportDefaultsFieldsProps,
 ): Omit<TextFieldProps, 'label'> {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const fieldProps = useFormField(form.control, name);
   const laterNames = TEXT_FIELD_NAMES.slice(TEXT_FIELD_NAMES.indexOf(name) + 1);
   const nextName = laterNames.find((laterName) => missingFields[laterName]);
   return {
-    ref: field.ref,
-    value: field.value,
-    errorMessage: fieldState.error?.message,
+    ...fieldProps,
     returnKeyType: nextName ? 'next' : 'done',
     submitBehavior: 'submit',
-    onChangeText: field.onChange,
     onSubmitEditing: () => (nextName ? form.setFocus(nextName) : Keyboard.dismiss()),
   };
 }

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { useFormField } from '@/hooks/useFormField';
 import { useSettings } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
 import type { Credentials } from '@/utils/controller/controllerClient';
@@ -34,6 +35,8 @@ export function CredentialsSheet({
     resolver: zodResolver(shouldSavePasswords ? credentialsSchema : loginOnlySchema),
     defaultValues: { login: initialLogin, password: '' },
   });
+  const loginProps = useFormField(control, 'login');
+  const passwordProps = useFormField(control, 'password');
   const submitForm = handleSubmit((credentials) => {
     onApply(credentials);
     onClose();
@@ -51,36 +54,18 @@ export function CredentialsSheet({
       onClose={onClose}
       footer={<Button label={`Apply to ${targetCount} targets`} onPress={submitForm} />}
     >
-      <Controller
-        control={control}
-        name="login"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label="Login"
-            returnKeyType={shouldSavePasswords ? 'next' : 'done'}
-            submitBehavior="submit"
-            value={field.value}
-            errorMessage={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => (shouldSavePasswords ? setFocus('password') : submitForm())}
-          />
-        )}
+      <TextField
+        label="Login"
+        returnKeyType={shouldSavePasswords ? 'next' : 'done'}
+        submitBehavior="submit"
+        onSubmitEditing={() => (shouldSavePasswords ? setFocus('password') : submitForm())}
+        {...loginProps}
       />
       {shouldSavePasswords && (
-        <Controller
-          control={control}
-          name="password"
-          render={({ field, fieldState }) => (
-            <PasswordField
-              ref={field.ref}
-              returnKeyType="done"
-              value={field.value}
-              errorMessage={fieldState.error?.message}
-              onChangeText={field.onChange}
-              onSubmitEditing={() => submitForm()}
-            />
-          )}
+        <PasswordField
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
+          {...passwordProps}
         />
       )}
     </Sheet>

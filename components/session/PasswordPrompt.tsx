@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { Text } from '@/components/ui/Text';
+import { useFormField } from '@/hooks/useFormField';
 import { useSettings } from '@/hooks/useSettings';
 import type { Target } from '@/utils/profiles/profile';
 import { passwordSchema } from '@/utils/profiles/profileFields';
@@ -35,6 +36,7 @@ export function PasswordPrompt({
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
+  const passwordProps = useFormField(control, 'password');
   const submitForm = handleSubmit(({ password }) => onSubmit(password));
   const sessionStorageNote = shouldSavePasswords
     ? 'It is saved on this phone once the controller accepts it.'
@@ -53,19 +55,10 @@ export function PasswordPrompt({
       onConfirm={submitForm}
       onCancel={onCancel}
     >
-      <Controller
-        control={control}
-        name="password"
-        render={({ field, fieldState }) => (
-          <PasswordField
-            ref={field.ref}
-            returnKeyType="go"
-            value={field.value}
-            errorMessage={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => void submitForm()}
-          />
-        )}
+      <PasswordField
+        returnKeyType="go"
+        onSubmitEditing={() => void submitForm()}
+        {...passwordProps}
       />
       <Text size="caption" color="textMuted">
         {storageNote ?? sessionStorageNote}
